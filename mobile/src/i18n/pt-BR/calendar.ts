@@ -1,1 +1,7 @@
-export default {} as const;
+export default {
+  time: {
+    yesterday: 'Ontem',
+    tomorrow: 'Amanhã',
+    dateAtTime: '{{date}} às {{time}}',
+  },
+} as const;
