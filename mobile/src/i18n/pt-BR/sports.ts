@@ -1,1 +1,15 @@
-export default {} as const;
+export default {
+  soccer: 'Futebol society',
+  field_soccer: 'Futebol de campo',
+  futsal: 'Futsal',
+  tennis: 'Tênis',
+  beach_tennis: 'Beach tennis',
+  padel: 'Padel',
+  volleyball: 'Vôlei',
+  beach_volleyball: 'Vôlei de praia',
+  footvolley: 'Futevôlei',
+  basketball: 'Basquete',
+  handball: 'Handebol',
+  pickleball: 'Pickleball',
+  squash: 'Squash',
+} as const;
