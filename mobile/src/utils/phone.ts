@@ -1,6 +1,6 @@
 import { isValidPhoneNumber } from 'libphonenumber-js/max';
 
-export type PhoneErrorCode = 'invalid_phone' | 'missing_area_code' | 'invalid_area_code';
+export type PhoneErrorCode = 'required' | 'invalid_phone' | 'missing_area_code' | 'invalid_area_code';
 
 export type PhoneResult = { phone: string; error: null } | { phone: null; error: PhoneErrorCode };
 
@@ -31,12 +31,15 @@ export function extractNationalDigits(text: string): string | null {
   return dialed.length > MAX_NATIONAL_LENGTH ? dialed.replace(/^550?/, '') : dialed;
 }
 
-function isValidNationalNumber(areaCode: string, subscriberNumber: string): boolean {
-  return isValidPhoneNumber(`+${COUNTRY_CODE}${areaCode}${subscriberNumber}`);
+function isAssignedAreaCode(areaCode: string): boolean {
+  return isValidPhoneNumber(`+${COUNTRY_CODE}${areaCode}${SAMPLE_MOBILE_NUMBER}`);
 }
 
 /** Converts a typed or pasted Brazilian number to E.164, or names the reason for refusing it. */
 export function normalizePhone(text: string): PhoneResult {
+  if (text.trim() === '') {
+    return { phone: null, error: 'required' };
+  }
   const digits = extractNationalDigits(text) ?? '';
   if (/^(9\d{8}|\d{8})$/.test(digits)) {
     return { phone: null, error: 'missing_area_code' };
@@ -45,7 +48,7 @@ export function normalizePhone(text: string): PhoneResult {
     return { phone: null, error: 'invalid_phone' };
   }
   const areaCode = digits.slice(0, AREA_CODE_LENGTH);
-  if (!isValidNationalNumber(areaCode, SAMPLE_MOBILE_NUMBER)) {
+  if (!isAssignedAreaCode(areaCode)) {
     return { phone: null, error: 'invalid_area_code' };
   }
   // Eight digits starting with 6 to 9 are a mobile number saved before the ninth digit existed.

@@ -1,5 +1,3 @@
-const collator = new Intl.Collator('pt-BR', { sensitivity: 'base', numeric: true });
-
 /** Lowercases `text`, removes accents and apostrophes, and turns other punctuation into spaces. */
 export function normalizeSearchText(text: string): string {
   return text
@@ -14,7 +12,19 @@ export function splitSearchTerms(query: string): string[] {
   return normalizeSearchText(query).split(' ').filter(Boolean);
 }
 
-/** Orders names as a pt-BR reader expects: Érica beside Erick, "Quadra 2" before "Quadra 10". */
+/**
+ * Returns a key whose code-unit order is the pt-BR order of `name`: Érica beside Erick, "Turma 2"
+ * before "Turma 10". On Hermes, each Intl.Collator comparison is a call into the platform, which
+ * is too slow for sorting thousands of names.
+ */
+export function createSortKey(name: string): string {
+  return normalizeSearchText(name).replace(/\d+/g, (digits) => digits.padStart(10, '0'));
+}
+
+export function compareSortKeys(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}
+
 export function compareNames(left: string, right: string): number {
-  return collator.compare(left, right);
+  return compareSortKeys(createSortKey(left), createSortKey(right));
 }

@@ -1,1 +1,32 @@
-export default {} as const;
+export default {
+  open: 'Enviar mensagem para {{name}}',
+  sheetTitle: 'Mensagem pronta',
+  kind: 'Tipo de mensagem',
+  kinds: { confirmation: 'Confirmação', reminder: 'Lembrete', amountDue: 'Cobrança' },
+  sendWhatsApp: 'Enviar no WhatsApp',
+  share: 'Compartilhar',
+  openChat: 'Só abrir conversa',
+  missingPixKey: 'Cadastre sua chave Pix em Mais › Dados e horários para ela entrar na mensagem.',
+  errors: {
+    share: 'Não deu para compartilhar. Tente de novo.',
+    whatsApp: 'Não deu para abrir o WhatsApp. O telefone é {{phone}}.',
+    call: 'Este aparelho não fez a ligação. O telefone é {{phone}}.',
+  },
+  text: {
+    greeting: 'Olá, {{name}}!',
+    confirmed: 'Sua reserva está confirmada:',
+    pending: 'Separamos este horário para você:',
+    confirmationRequest: 'Podemos confirmar?',
+    reminder: 'Passando para lembrar do seu jogo:',
+    amountDue: 'Segue o valor da sua reserva:',
+    price: 'Valor: {{price}}',
+    pricePaid: 'Valor: {{price}} (pago)',
+    pricePartial: 'Valor: {{price}} ({{paid}} já pagos)',
+    balance: 'Falta pagar: {{amount}}',
+    customerBalance: 'Ficou em aberto o valor de {{amount}} dos seus jogos.',
+    pixKey: 'Chave Pix: {{pixKey}}',
+    deadline: 'Se precisar cancelar, é sem custo até {{dateTime}}.',
+    deadlinePassed: 'O prazo para cancelar sem custo terminou em {{dateTime}}.',
+    staleData: 'Informações atualizadas em {{dateTime}}.',
+  },
+} as const;
