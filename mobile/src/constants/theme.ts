@@ -117,7 +117,12 @@ export const typography = {
   bodyStrong: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
   label: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
-  secondary: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18, color: colors.textSecondary },
+  secondary: {
+    fontFamily: fonts.regular,
+    fontSize: 13,
+    lineHeight: 18,
+    color: colors.textSecondary,
+  },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16, color: colors.textSecondary },
   overline: {
     fontFamily: fonts.semibold,

@@ -19,8 +19,9 @@ export default {
   needsConnection: 'Isso precisa de internet. Conecte-se e tente de novo.',
   previousMonth: 'Mês anterior',
   nextMonth: 'Próximo mês',
-  goToToday: 'Ir para hoje',
-  monthOfYear: '{{month}} de {{year}}',
+  currencySymbol: 'R$',
+  moneyPlaceholder: '0,00',
+  emailPlaceholder: 'voce@exemplo.com.br',
   phonePlaceholder: '(11) 98765-4321',
   discard: {
     title: 'Descartar alterações?',

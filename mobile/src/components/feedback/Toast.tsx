@@ -1,0 +1,162 @@
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+
+import {
+  colors,
+  durations,
+  radii,
+  shadows,
+  spacing,
+  TAB_BAR_HEIGHT,
+  TOUCH_TARGET,
+} from '@/constants/theme';
+
+import { Icon } from '../content/Icon';
+import { Text } from '../content/Text';
+import { Touchable } from '../controls/Touchable';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+
+export interface ToastOptions {
+  message: string;
+  tone?: 'success' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+type ShowToast = (options: ToastOptions) => void;
+/** Registers the height of a screen's footer and returns the function that unregisters it. */
+type RegisterFooter = (height: number) => () => void;
+
+const ShowToastContext = createContext<ShowToast | null>(null);
+const RegisterFooterContext = createContext<RegisterFooter | null>(null);
+
+export function useToast(): ShowToast {
+  const showToast = use(ShowToastContext);
+  if (!showToast) throw new Error('useToast requires a FeedbackProvider ancestor.');
+  return showToast;
+}
+
+/** Keeps toasts above a footer of `footerHeight` while the calling screen is the topmost one. */
+export function useToastClearance(footerHeight: number): void {
+  const registerFooter = use(RegisterFooterContext);
+  useEffect(() => registerFooter?.(footerHeight), [registerFooter, footerHeight]);
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [footers, setFooters] = useState<{ height: number }[]>([]);
+
+  const registerFooter = useCallback<RegisterFooter>((height) => {
+    const footer = { height };
+    setFooters((current) => [...current, footer]);
+    return () => setFooters((current) => current.filter((item) => item !== footer));
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const needsAttention = toast.action !== undefined || toast.tone === 'error';
+    const timer = setTimeout(
+      () => setToast(null),
+      needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const clearance = Math.max(footers.at(-1)?.height ?? 0, TAB_BAR_HEIGHT);
+  return (
+    <ShowToastContext value={setToast}>
+      <RegisterFooterContext value={registerFooter}>{children}</RegisterFooterContext>
+      {toast && <Toast {...toast} clearance={clearance} onDismiss={() => setToast(null)} />}
+    </ShowToastContext>
+  );
+}
+
+interface ToastProps extends ToastOptions {
+  clearance: number;
+  onDismiss: () => void;
+}
+
+function Toast({
+  message,
+  tone = 'success',
+  action,
+  clearance,
+  onDismiss,
+}: ToastProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isError = tone === 'error';
+
+  const content = (
+    <View style={[styles.container, { bottom: insets.bottom + clearance + spacing.md }]}>
+      <Animated.View
+        key={message}
+        entering={FadeInDown.duration(durations.transition)}
+        role={isError ? 'alert' : 'status'}
+        pointerEvents={action ? 'auto' : 'none'}
+        style={styles.toast}
+      >
+        <Icon
+          name={isError ? 'alert-circle' : 'checkmark-circle'}
+          color={isError ? 'warningTint' : 'ball'}
+        />
+        <Text weight="medium" color="textInverse" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          >
+            <Text variant="bodyStrong" color="ball">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </View>
+  );
+
+  // On iOS a modal route covers the root view.
+  if (Platform.OS !== 'ios') return content;
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {content}
+    </FullWindowOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    ...shadows.floating,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: radii.card,
+    backgroundColor: colors.text,
+  },
+  message: { flex: 1, paddingVertical: 14, fontSize: 14 },
+  action: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+});

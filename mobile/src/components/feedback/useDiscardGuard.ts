@@ -1,0 +1,38 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from './ConfirmDialog';
+
+/**
+ * Asks before the screen is left (button, swipe or Android back) while `hasUnsavedChanges`.
+ * Returns a function to call before leaving on purpose, such as after a save.
+ */
+export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const isExitAllowed = useRef(false);
+
+  async function confirmDiscard(): Promise<boolean> {
+    return confirm({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      destructive: true,
+    });
+  }
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    const decision = isExitAllowed.current ? Promise.resolve(true) : confirmDiscard();
+    void decision.then((canExit) => {
+      if (canExit) navigation.dispatch(data.action);
+    });
+  });
+
+  return useCallback(() => {
+    isExitAllowed.current = true;
+  }, []);
+}

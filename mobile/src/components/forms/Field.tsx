@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, spacing } from '@/constants/theme';
+
+import { Text } from '../content/Text';
+import { Column } from '../layout/Flex';
+
+export interface FieldProps {
+  label: string;
+  error?: string;
+  /** Shown below the control while there is no `error`. */
+  hint?: string;
+}
+
+export function Field({
+  label,
+  error,
+  hint,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  return (
+    <Column gap="sm" style={styles.field}>
+      <Text variant="overline">{label}</Text>
+      {children}
+      {error ? (
+        <Text variant="secondary" color="danger" weight="medium" role="alert" aria-live="polite">
+          {error}
+        </Text>
+      ) : (
+        hint !== undefined && <Text variant="secondary">{hint}</Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { marginTop: spacing.xs },
+});
+
+/** The box shared by text inputs and by fields that open a sheet. */
+export const inputBoxStyles = StyleSheet.create({
+  box: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  filled: { borderColor: colors.input, backgroundColor: colors.input },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 3px ${colors.primarySoft}` },
+  invalid: { borderColor: colors.danger, boxShadow: 'none' },
+});

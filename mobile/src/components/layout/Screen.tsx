@@ -1,0 +1,110 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, FAB_CLEARANCE, spacing } from '@/constants/theme';
+
+import { useToastClearance } from '../feedback/Toast';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useRefreshControl } from './useRefreshControl';
+
+/** Room for a field's error message between the focused input and the keyboard. */
+const FOCUSED_FIELD_MARGIN = 48;
+
+interface ScreenProps extends ScreenHeaderProps {
+  children: ReactNode;
+  /** Full-width strip below the header. */
+  banner?: ReactNode;
+  /** Stays above the home indicator and the keyboard. */
+  footer?: ReactNode;
+  fab?: ReactNode;
+  scrollable?: boolean;
+  padded?: boolean;
+  /** Enables pull to refresh on a scrollable screen. */
+  onRefresh?: () => unknown;
+}
+
+export function Screen({
+  children,
+  banner,
+  footer,
+  fab,
+  scrollable = true,
+  padded = true,
+  onRefresh,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  useToastClearance(footerHeight);
+
+  const contentBottomPadding = fab ? FAB_CLEARANCE : spacing.lg;
+  const bottomInset = footer ? 0 : insets.bottom;
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader {...headerProps} />
+      {banner}
+      <View style={styles.body}>
+        {scrollable ? (
+          <KeyboardAwareScrollView
+            style={styles.body}
+            contentContainerStyle={[
+              styles.scrollContent,
+              padded && styles.padded,
+              { paddingBottom: contentBottomPadding + bottomInset },
+            ]}
+            bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+            keyboardShouldPersistTaps="handled"
+            // Lets a hardware keyboard scroll a screen that has no controls.
+            tabIndex={0}
+            refreshControl={
+              onRefresh && (
+                <RefreshControl
+                  {...refreshControl}
+                  tintColor={colors.primary}
+                  colors={[colors.primary]}
+                />
+              )
+            }
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={[styles.body, padded && styles.padded]}>{children}</View>
+        )}
+        {fab}
+      </View>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+            onLayout={(event) =>
+              setMeasuredFooterHeight(event.nativeEvent.layout.height - insets.bottom)
+            }
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  body: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  padded: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg, gap: spacing.md },
+  footer: {
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    gap: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+});
