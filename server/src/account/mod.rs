@@ -1,0 +1,9 @@
+//! The signed-in user's own account: profile and deletion.
+
+mod deletion;
+mod profile;
+mod routes;
+
+pub use deletion::purge_due_accounts;
+pub use profile::{Me, load_me};
+pub use routes::configure;

@@ -1,0 +1,11 @@
+//! The inbox, booking reminders and push delivery.
+
+mod devices;
+mod inbox;
+mod model;
+mod routes;
+
+pub use devices::delete_device_token;
+pub use inbox::{delete_booking_notifications, delete_expired_data, record_booking_alert};
+pub use model::{BookingAlert, Notification, NotificationSettings, NotificationType};
+pub use routes::configure;
