@@ -14,3 +14,5 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-router', () => jest.requireActual('./routerMock'));
+jest.mock('expo-router/react-navigation', () => jest.requireActual('./routerMock'));

@@ -1,0 +1,2 @@
+export { RootLayout as default } from '@/root/RootLayout';
+export { RouteErrorBoundary as ErrorBoundary } from '@/root/RouteErrorBoundary';

@@ -1,0 +1,3 @@
+export { ServicesContext, useServices } from './context';
+export type * from './types';
+export { useNow } from './useNow';

@@ -1,0 +1,1 @@
+export { useSession, useSessionManager, type Session } from './useSession';

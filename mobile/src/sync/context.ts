@@ -1,0 +1,5 @@
+import { createRequiredContext } from '@/utils/createRequiredContext';
+
+import type { SyncEngine } from './syncEngine';
+
+export const [SyncContext, useSyncEngine] = createRequiredContext<SyncEngine>('SyncContext');
