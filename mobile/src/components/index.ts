@@ -22,7 +22,7 @@ export { Field, inputBoxStyles } from './forms/Field';
 export { FormEmailField, FormMoneyField, FormPhoneField, FormTextField } from './forms/FormFields';
 export { DateField, OptionField, SelectField, TimeField } from './forms/SelectFields';
 export { SearchField, TextField } from './forms/TextField';
-export { CourtPattern } from './illustrations/CourtLines';
+export { CourtPattern, CourtThumbnail } from './illustrations/CourtLines';
 export { Illustration, type IllustrationName } from './illustrations/Illustration';
 export { Logo } from './illustrations/Logo';
 export { Card, HeroCard } from './layout/Card';

@@ -17,13 +17,19 @@ export interface ListRowProps {
   onPress?: () => void;
   /** Defaults to true when the row has `onPress`. */
   chevron?: boolean;
+  /** Makes the row the header of a collapsible section, in this state. */
+  expanded?: boolean;
   strong?: boolean;
   destructive?: boolean;
   disabled?: boolean;
   role?: 'button' | 'switch' | 'radio' | 'checkbox';
   'aria-label'?: string;
   'aria-checked'?: boolean;
-  'aria-expanded'?: boolean;
+}
+
+function getChevronName(expanded: boolean | undefined): IconName {
+  if (expanded === undefined) return 'chevron-forward';
+  return expanded ? 'chevron-up' : 'chevron-down';
 }
 
 export function ListRow({
@@ -35,7 +41,8 @@ export function ListRow({
   trailing,
   onPress,
   chevron = onPress !== undefined,
-  strong,
+  expanded,
+  strong = expanded,
   destructive,
   disabled,
   ...accessibilityProps
@@ -60,7 +67,7 @@ export function ListRow({
         </Text>
       ) : null}
       {trailing}
-      {chevron && <Icon name="chevron-forward" size={18} color="textDisabled" />}
+      {chevron && <Icon name={getChevronName(expanded)} size={18} color="textDisabled" />}
     </>
   );
 
@@ -68,6 +75,7 @@ export function ListRow({
   return (
     <Touchable
       {...accessibilityProps}
+      aria-expanded={expanded}
       onPress={onPress}
       disabled={disabled}
       style={[styles.row, disabled && styles.disabled]}

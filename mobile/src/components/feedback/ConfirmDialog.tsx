@@ -1,16 +1,10 @@
-import {
-  createContext,
-  use,
-  useCallback,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { colors, durations, radii, spacing } from '@/constants/theme';
+import { createRequiredContext } from '@/utils/createRequiredContext';
 
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
@@ -25,20 +19,16 @@ export interface ConfirmOptions {
   destructive?: boolean;
 }
 
+/** Opens a dialog and resolves to whether the user confirmed. */
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
 interface ConfirmRequest extends ConfirmOptions {
   resolve: (isConfirmed: boolean) => void;
 }
 
-const ConfirmContext = createContext<Confirm | null>(null);
+const [ConfirmContext, useConfirm] = createRequiredContext<Confirm>('ConfirmContext');
 
-/** Returns a function that opens a dialog and resolves to whether the user confirmed. */
-export function useConfirm(): Confirm {
-  const confirm = use(ConfirmContext);
-  if (!confirm) throw new Error('useConfirm requires a FeedbackProvider ancestor.');
-  return confirm;
-}
+export { useConfirm };
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);

@@ -21,6 +21,7 @@ import {
   TAB_BAR_HEIGHT,
   TOUCH_TARGET,
 } from '@/constants/theme';
+import { createRequiredContext } from '@/utils/createRequiredContext';
 
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
@@ -39,14 +40,10 @@ type ShowToast = (options: ToastOptions) => void;
 /** Registers the height of a screen's footer and returns the function that unregisters it. */
 type RegisterFooter = (height: number) => () => void;
 
-const ShowToastContext = createContext<ShowToast | null>(null);
+const [ShowToastContext, useToast] = createRequiredContext<ShowToast>('ShowToastContext');
 const RegisterFooterContext = createContext<RegisterFooter | null>(null);
 
-export function useToast(): ShowToast {
-  const showToast = use(ShowToastContext);
-  if (!showToast) throw new Error('useToast requires a FeedbackProvider ancestor.');
-  return showToast;
-}
+export { useToast };
 
 /** Keeps toasts above a footer of `footerHeight` while the calling screen is the topmost one. */
 export function useToastClearance(footerHeight: number): void {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { colors } from '@/constants/theme';
 
@@ -31,6 +31,25 @@ export function CourtPattern({ width, rotation, style }: CourtPatternProps): Rea
           strokeWidth={2.6}
           strokeLinejoin="round"
         />
+      </Svg>
+    </View>
+  );
+}
+
+/** A small upright court, for list rows. */
+export function CourtThumbnail({ isActive }: { isActive: boolean }): ReactElement {
+  return (
+    <View aria-hidden>
+      <Svg width={36} height={48} viewBox="0 0 180 240">
+        <Rect
+          width={180}
+          height={240}
+          rx={40}
+          fill={isActive ? colors.primary : colors.textDisabled}
+        />
+        <G transform="translate(142 30) rotate(90) scale(0.9)">
+          <Path d={COURT_LINES_PATH} fill="none" stroke={colors.textInverse} strokeWidth={5} />
+        </G>
       </Svg>
     </View>
   );

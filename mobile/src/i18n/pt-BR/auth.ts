@@ -1,1 +1,43 @@
-export default {} as const;
+export default {
+  headline: 'Suas quadras,\nsempre em jogo.',
+  tagline: 'Agenda, clientes e faturamento\nno seu bolso, até sem internet.',
+  emailLabel: 'Seu e-mail',
+  emailRequired: 'Informe o e-mail.',
+  emailInvalid: 'Confira o e-mail. Ele deve ser como nome@exemplo.com.br.',
+  signIn: 'Entrar',
+  codeHint: 'Enviamos um código de 6 dígitos. Sem senha.',
+  help: 'Precisa de ajuda?',
+  termsNotice: 'Ao entrar, você aceita os',
+  terms: 'Termos de uso',
+  termsJoiner: 'e a',
+  privacyPolicy: 'Política de privacidade',
+  expired: 'Sua sessão expirou. Entre de novo para continuar.',
+  code: {
+    title: 'Confirmar e-mail',
+    heading: 'Confira seu e-mail',
+    sentTo: 'Enviamos um código de 6 dígitos para',
+    label: 'Código de 6 dígitos',
+    validity: 'Ele vale por 10 minutos. Se não chegar, olhe o spam.',
+    verifying: 'Conferindo o código…',
+    resend: 'Reenviar código',
+    resendIn: 'Reenviar código em {{seconds}} s',
+    resent: 'Enviamos um novo código.',
+  },
+  signOut: {
+    action: 'Sair da conta',
+    title: 'Sair da conta?',
+    message:
+      'Os dados guardados neste celular serão apagados. Eles voltam quando você entrar de novo.',
+    unsentTitle_one: '{{count}} reserva ainda não foi enviada',
+    unsentTitle_other: '{{count}} reservas ainda não foram enviadas',
+    unsentMessage:
+      'Se sair agora, o que não foi enviado se perde. Conecte-se à internet e confira a agenda antes de sair.',
+    confirm: 'Sair',
+    confirmUnsent: 'Sair mesmo assim',
+  },
+  accountMenu: {
+    open: 'Opções da conta',
+    help: 'Ajuda e tutoriais',
+    privacy: 'Privacidade e dados',
+  },
+} as const;

@@ -19,6 +19,8 @@ export default {
   needsConnection: 'Isso precisa de internet. Conecte-se e tente de novo.',
   previousMonth: 'Mês anterior',
   nextMonth: 'Próximo mês',
+  tooShort: 'Use pelo menos {{minLength}} caracteres.',
+  tooLong: 'Use no máximo {{maxLength}} caracteres.',
   currencySymbol: 'R$',
   moneyPlaceholder: '0,00',
   emailPlaceholder: 'voce@exemplo.com.br',

@@ -1,1 +1,70 @@
-export default {} as const;
+export default {
+  title: 'Quadras',
+  count_one: '{{count}} quadra',
+  count_other: '{{count}} quadras',
+  inactive: 'Inativa',
+  active: 'Ativa',
+  add: 'Nova quadra',
+  empty: {
+    title: 'Cadastre sua primeira quadra',
+    message: 'Dê um nome, escolha os esportes e a agenda já fica pronta para receber reservas.',
+    action: 'Cadastrar quadra',
+  },
+  nextStep: {
+    title: 'Sua agenda está pronta',
+    message:
+      'Defina os preços para o valor de cada reserva ser calculado sozinho, ou comece a reservar agora.',
+    prices: 'Definir preços',
+    calendar: 'Ver agenda',
+  },
+  order: {
+    start: 'Ordenar',
+    title: 'Ordenar quadras',
+    hint: 'Esta é a ordem das colunas na agenda.',
+    moveUp: 'Subir {{name}}',
+    moveDown: 'Descer {{name}}',
+    save: 'Salvar ordem',
+    saved: 'Ordem das quadras salva.',
+  },
+  editor: {
+    editTitle: 'Editar quadra',
+    name: 'Nome da quadra',
+    namePlaceholder: 'Ex.: Areia 1',
+    nameHint: 'Nomes curtos cabem melhor na agenda.',
+    nameRequired: 'Informe o nome da quadra.',
+    nameTaken: 'Já existe uma quadra com esse nome.',
+    sports: 'Esportes',
+    sportsRequired: 'Escolha pelo menos um esporte.',
+    otherSport: 'Outro',
+    otherSportName: 'Qual esporte?',
+    otherSportPlaceholder: 'Ex.: Peteca',
+    addSport: 'Adicionar',
+    active: 'Quadra ativa',
+    activeHint: 'Aparece na agenda e recebe reservas.',
+    inactiveHint: 'Não recebe novas reservas. O histórico é mantido.',
+    save: 'Salvar quadra',
+    saved: 'Quadra salva.',
+  },
+  notFound: {
+    title: 'Quadra não encontrada',
+    message: 'Ela pode ter sido excluída.',
+  },
+  deactivate: {
+    title: 'Desativar {{name}}?',
+    message:
+      'Ela deixa de receber reservas e seus mensalistas são encerrados. As outras reservas continuam na agenda.',
+    confirm: 'Desativar quadra',
+    done: 'Quadra desativada.',
+  },
+  delete: {
+    action: 'Excluir quadra',
+    title: 'Excluir {{name}}?',
+    message:
+      'Isso não pode ser desfeito. As reservas passadas e o faturamento dela continuam nos relatórios.',
+    done: 'Quadra excluída.',
+    refusedTitle: 'Esta quadra tem reservas futuras',
+    refusedMessage: 'Por isso ela não pode ser excluída. Você pode desativá-la.',
+    refusedInactive:
+      'Esta quadra tem reservas futuras. Cancele ou remarque essas reservas para excluí-la.',
+  },
+} as const;

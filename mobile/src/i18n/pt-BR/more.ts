@@ -1,1 +1,25 @@
-export default {} as const;
+export default {
+  title: 'Mais',
+  subtitle: {
+    owner: '{{city}} · você é responsável',
+    manager: '{{city}} · você é gerente',
+  },
+  facilitySection: 'Seu espaço',
+  courts: 'Quadras',
+  activeCourts_zero: 'Nenhuma ativa',
+  activeCourts_one: '{{count}} ativa',
+  activeCourts_other: '{{count}} ativas',
+  prices: 'Preços',
+  facility: 'Dados e horários',
+  staff: 'Equipe',
+  routineSection: 'Dia a dia',
+  series: 'Mensalistas',
+  availability: 'Horários livres',
+  closures: 'Chuva e feriados',
+  accountSection: 'Sua conta',
+  profile: 'Meu perfil',
+  notifications: 'Avisos e lembretes',
+  privacy: 'Privacidade e dados',
+  help: 'Ajuda e tutoriais',
+  version: 'Quadrário · versão {{version}}',
+} as const;

@@ -1,1 +1,49 @@
-export default {} as const;
+export default {
+  title: 'Equipe',
+  members: 'Com acesso',
+  invitations: 'Convites enviados',
+  awaiting: 'Aguardando resposta',
+  you: '{{name}} (você)',
+  empty: {
+    title: 'Divida a agenda com sua equipe',
+    message: 'Cada gerente usa o próprio celular e vê as reservas na hora.',
+  },
+  permissions: {
+    title: 'O que um gerente faz',
+    calendar: 'Cuida da agenda e das reservas',
+    customers: 'Cadastra clientes e anota pagamentos',
+    restricted: 'Não vê relatórios nem altera preços, quadras ou equipe',
+  },
+  invite: {
+    title: 'Convidar gerente',
+    email: 'E-mail do gerente',
+    placeholder: 'nome@exemplo.com.br',
+    hint: 'A pessoa recebe o convite e entra no Quadrário com este e-mail.',
+    submit: 'Enviar convite',
+    sent: 'Convite enviado para {{email}}.',
+  },
+  resend: 'Reenviar convite',
+  revoke: {
+    action: 'Cancelar convite',
+    title: 'Cancelar o convite?',
+    message: '{{name}} não poderá mais entrar para a equipe com ele.',
+    done: 'Convite cancelado.',
+  },
+  remove: {
+    action: 'Remover da equipe',
+    title: 'Remover da equipe?',
+    message: '{{name}} perde o acesso na hora. As reservas que registrou continuam na agenda.',
+    done: 'Acesso removido.',
+  },
+  invitation: {
+    title: 'Convite',
+    heading: '{{facilityName}} convidou você',
+    message: 'Aceite para cuidar da agenda como gerente.',
+    accept: 'Aceitar convite',
+    decline: 'Recusar',
+    declineTitle: 'Recusar o convite?',
+    declineMessage: 'Para entrar em {{facilityName}} depois, será preciso um novo convite.',
+    declineConfirm: 'Recusar convite',
+    withdrawn: 'Este convite foi cancelado.',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { NewCourtScreen as default } from '@/features/courts/NewCourtScreen';
