@@ -34,12 +34,21 @@ describe('parseMoney', () => {
     expect(parseMoney(text)).toBe(expected);
   });
 
-  it.each(['', 'R$', ',', 'abc', '-50', '1e3', '1,200', '0.500', '12,345', '1,2,3', '9'.repeat(20)])(
-    'rejects %j',
-    (text) => {
-      expect(parseMoney(text)).toBeNull();
-    },
-  );
+  it.each([
+    '',
+    'R$',
+    ',',
+    'abc',
+    '-50',
+    '1e3',
+    '1,200',
+    '0.500',
+    '12,345',
+    '1,2,3',
+    '9'.repeat(20),
+  ])('rejects %j', (text) => {
+    expect(parseMoney(text)).toBeNull();
+  });
 
   it.each([0, 1, 99, 100, 9999, 100000, 120050, 10000000])(
     'reads the field text of %i cents back unchanged',

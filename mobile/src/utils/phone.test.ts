@@ -1,6 +1,6 @@
 import phoneCases from '../../../fixtures/phone-cases.json';
 
-import { formatPhone, formatPhoneInput, maskPhone, normalizePhone } from './phone';
+import { formatPhone, formatPhoneInput, maskPhone, normalizePhone, selectBestPhone } from './phone';
 
 const validCases = phoneCases.filter(({ phone }) => phone !== undefined);
 
@@ -52,5 +52,15 @@ describe('maskPhone', () => {
 describe('formatPhoneInput', () => {
   it('shows a valid number without its prefix and with the ninth digit', () => {
     expect(formatPhoneInput('+55 31 8765-4321')).toBe('(31) 98765-4321');
+  });
+});
+
+describe('selectBestPhone', () => {
+  it('prefers a mobile number to a landline', () => {
+    expect(selectBestPhone(['(11) 3123-4567', '11 98765-4321'])).toBe('+5511987654321');
+  });
+
+  it('returns an invalid number as written when the contact has no other', () => {
+    expect(selectBestPhone(['98765-4321'])).toBe('98765-4321');
   });
 });

@@ -1,6 +1,7 @@
 import { isValidPhoneNumber } from 'libphonenumber-js/max';
 
-export type PhoneErrorCode = 'required' | 'invalid_phone' | 'missing_area_code' | 'invalid_area_code';
+export type PhoneErrorCode =
+  'required' | 'invalid_phone' | 'missing_area_code' | 'invalid_area_code';
 
 export type PhoneResult = { phone: string; error: null } | { phone: null; error: PhoneErrorCode };
 
@@ -88,4 +89,13 @@ export function maskPhone(text: string): string {
 export function formatPhoneInput(text: string): string {
   const { phone } = normalizePhone(text);
   return phone === null ? maskPhone(text) : formatPhone(phone);
+}
+
+/** Of a contact's `phones`, prefers a mobile number, which WhatsApp needs, then any valid one. */
+export function selectBestPhone(phones: readonly string[]): string {
+  const validPhones = phones.flatMap((text) => normalizePhone(text).phone ?? []);
+  const mobilePhone = validPhones.find(
+    (phone) => extractNationalDigits(phone)?.length === MAX_NATIONAL_LENGTH,
+  );
+  return mobilePhone ?? validPhones[0] ?? phones[0] ?? '';
 }

@@ -39,7 +39,7 @@ export default {
     noShow: 'Falta registrada',
     cancelled: 'Reserva cancelada. O horário está livre.',
     deleted: 'Reserva excluída',
-    conflict: 'Esta reserva mudou em outro aparelho: {{changes}}. Confira e tente de novo.',
+    conflict: 'Esta reserva acabou de mudar. {{changes}}. Confira e tente de novo.',
   },
   dialogs: {
     notStarted: 'O jogo ainda não começou.',
@@ -62,7 +62,7 @@ export default {
       customer: ['Imprevisto', 'Saúde ou lesão', 'Faltou gente', 'Vai remarcar'],
       facility: ['Chuva', 'Manutenção', 'Evento ou torneio', 'Falta de luz'],
     },
-    reasonPlaceholder: 'Escolha acima ou escreva',
+    reasonPlaceholder: 'Escreva ou escolha abaixo',
     reasonRequired: 'Escolha ou escreva o motivo.',
     reasonTooLong: 'Use no máximo {{max}} caracteres.',
     lateMessage:
@@ -79,10 +79,11 @@ export default {
   history: {
     you: 'você',
     system: 'automático',
+    unnamedUser: 'equipe',
     removedUser: 'Usuário removido',
     created: 'Reserva criada',
     createdConfirmed: 'Reserva criada já confirmada',
-    createdOffline: 'Anotada sem internet: {{dateTime}}',
+    createdOffline: 'Anotada sem internet em {{dateTime}}',
     manualPrice: 'Preço manual de {{price}}',
     overriddenPrice: 'Preço manual de {{price}} (tabela: {{calculatedPrice}})',
     timeChanged: 'Horário alterado de {{from}} para {{to}}',
@@ -94,8 +95,8 @@ export default {
     statusChanged: 'Situação alterada de {{from}} para {{to}}',
     cancelled: { customer: 'Cancelada pelo cliente', facility: 'Cancelada pelo espaço' },
     cancelledLate: 'Cancelada pelo cliente fora do prazo',
-    paymentRecorded: 'Pagamento de {{amount}} registrado ({{method}})',
-    paymentRemoved: 'Pagamento de {{amount}} removido ({{method}})',
+    payment_recorded: 'Pagamento de {{amount}} registrado ({{method}})',
+    payment_removed: 'Pagamento de {{amount}} removido ({{method}})',
     deposit: {
       refunded: 'Valor de {{amount}} devolvido ao cliente',
       kept: 'Valor de {{amount}} ficou com o espaço',

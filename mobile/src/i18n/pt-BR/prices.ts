@@ -16,12 +16,11 @@ export default {
   gaps: {
     title: 'Há horários sem preço',
     define: 'Definir',
-    showAll: 'Ver todos os {{count}} horários sem preço',
+    showAll: 'Ver todos os {{total}} horários sem preço',
   },
   form: {
     editTitle: 'Editar preço',
     price: 'Preço por hora',
-    slotPrice: 'Meia hora sai por {{amount}}.',
     courts: 'Quadras',
     sport: 'Esporte',
     weekdays: 'Dias da semana',

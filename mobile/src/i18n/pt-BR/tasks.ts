@@ -3,7 +3,6 @@ export default {
   typeLabel: 'Tipo de pendência',
   types: { confirm: 'Confirmar', complete: 'Concluir', collect: 'Receber' },
   typeWithCount: '{{label}} · {{total}}',
-  openBooking: 'Abrir reserva de {{name}}, {{slot}}',
   partialBalance: 'de {{price}}',
   paid: 'Paga',
   actions: {
@@ -17,7 +16,7 @@ export default {
   },
   completeAll: {
     action: 'Concluir todas',
-    actionLabel: 'Concluir todas: {{day}}',
+    confirm: 'Sim, concluir',
     title_one: 'Concluir {{count}} reserva?',
     title_other: 'Concluir {{count}} reservas?',
     message: 'Marque as faltas antes. O que não foi pago vai para a aba Receber.',
