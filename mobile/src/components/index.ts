@@ -35,5 +35,5 @@ export { useRefreshControl } from './layout/useRefreshControl';
 export { DateSheet } from './sheets/DateSheet';
 export { OptionSheet } from './sheets/OptionSheet';
 export { Sheet } from './sheets/Sheet';
-export { HALF_HOUR_TIMES, TimeSheet } from './sheets/TimeSheet';
+export { HALF_HOUR_TIMES, TimeGrid, TimeSheet } from './sheets/TimeSheet';
 export { useDisclosure, type Disclosure } from './sheets/useDisclosure';

@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
+import { formatTimeOfDay } from '@/utils/time';
 
 import { Chip } from '../controls/Chip';
 import { Sheet, type SheetControlProps } from './Sheet';
 
 /** Every half hour of a day, as `HH:mm`. */
-export const HALF_HOUR_TIMES: readonly string[] = Array.from({ length: 24 }, (_, hour) =>
-  String(hour).padStart(2, '0'),
-).flatMap((hour) => [`${hour}:00`, `${hour}:30`]);
+export const HALF_HOUR_TIMES: readonly string[] = Array.from({ length: 48 }, (_, index) =>
+  formatTimeOfDay(index * 30),
+);
 
-export interface TimeSheetProps extends SheetControlProps {
+interface TimeGridProps {
   /** `HH:mm` */
   value: string | null | undefined;
   options?: readonly string[];
@@ -19,32 +20,48 @@ export interface TimeSheetProps extends SheetControlProps {
   onSelect: (time: string) => void;
 }
 
-export function TimeSheet({
+export function TimeGrid({
   value,
   options = HALF_HOUR_TIMES,
   disabledOptions = [],
   onSelect,
-  ...sheetProps
+}: TimeGridProps): ReactElement {
+  return (
+    <View role="radiogroup" style={styles.grid}>
+      {options.map((time) => (
+        <View key={time} style={styles.cell}>
+          <Chip
+            role="radio"
+            label={time}
+            selected={time === value}
+            disabled={disabledOptions.includes(time)}
+            style={styles.chip}
+            onPress={() => onSelect(time)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export type TimeSheetProps = SheetControlProps & TimeGridProps;
+
+export function TimeSheet({
+  isOpen,
+  onClose,
+  title,
+  onSelect,
+  ...gridProps
 }: TimeSheetProps): ReactElement {
   return (
-    <Sheet {...sheetProps}>
-      <View role="radiogroup" style={styles.grid}>
-        {options.map((time) => (
-          <View key={time} style={styles.cell}>
-            <Chip
-              role="radio"
-              label={time}
-              selected={time === value}
-              disabled={disabledOptions.includes(time)}
-              style={styles.chip}
-              onPress={() => {
-                onSelect(time);
-                sheetProps.onClose();
-              }}
-            />
-          </View>
-        ))}
-      </View>
+    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
+      <TimeGrid
+        {...gridProps}
+        onSelect={(time) => {
+          onSelect(time);
+          onClose();
+        }}
+      />
     </Sheet>
   );
 }

@@ -1,0 +1,1 @@
+export { FacilitySettingsScreen as default } from '@/features/facility/FacilitySettingsScreen';
