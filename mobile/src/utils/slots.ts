@@ -68,20 +68,22 @@ export function isFree(interval: Interval, occupiedIntervals: readonly Interval[
 }
 
 /**
- * Returns the start times that `actor` may book on `date`. A slot can be booked until it ends; the
- * owner can also book today's ended slots, for walk-ins.
+ * Lists the intervals of `durationMinutes` that `actor` may book on `date`, free or not. A slot can
+ * be booked until it ends; the owner can also book today's ended slots, for walk-ins.
  */
-export function getBookableStartRange(
+export function listBookableSlots(
   facility: SlotSettings,
   date: LocalDate,
   actor: BookingActor,
-): Interval {
+  durationMinutes: number = facility.slotMinutes,
+): Interval[] {
   const nowMs = toEpochMs(actor.now);
   const acceptsWalkIns = actor.isOwner && date === getBusinessDate(facility, nowMs);
-  return {
-    start: acceptsWalkIns ? -Infinity : nowMs - facility.slotMinutes * MINUTE_MS + 1,
-    end: nowMs + MAX_DAYS_AHEAD * DAY_MS + 1,
-  };
+  return listSlots(facility, date, durationMinutes).filter(
+    ({ start }) =>
+      (acceptsWalkIns || start + facility.slotMinutes * MINUTE_MS > nowMs) &&
+      start <= nowMs + MAX_DAYS_AHEAD * DAY_MS,
+  );
 }
 
 export interface FreeSlotQuery extends BookingActor {
@@ -96,17 +98,9 @@ export interface FreeSlotQuery extends BookingActor {
 
 /** Lists the intervals of `durationMinutes` that can be booked on a court, earliest first. */
 export function findFreeSlots(query: FreeSlotQuery): Interval[] {
-  const { facility, date } = query;
-  const occupiedIntervals = listOccupiedIntervals(
-    query.allocations,
-    query.courtId,
-    query.ignoredId,
-  );
-  const startRange = getBookableStartRange(facility, date, query);
-  return listSlots(facility, date, query.durationMinutes).filter(
-    (slot) =>
-      slot.start >= startRange.start &&
-      slot.start < startRange.end &&
-      isFree(slot, occupiedIntervals),
+  const { facility, date, allocations, courtId, ignoredId, durationMinutes } = query;
+  const occupiedIntervals = listOccupiedIntervals(allocations, courtId, ignoredId);
+  return listBookableSlots(facility, date, query, durationMinutes).filter((slot) =>
+    isFree(slot, occupiedIntervals),
   );
 }
