@@ -65,7 +65,7 @@ CREATE TABLE price_rules (
 
     facility_id uuid NOT NULL REFERENCES facilities ON DELETE CASCADE,
     -- Orders rules by creation, which timestamps from several servers cannot do.
-    created_revision bigint NOT NULL,
+    creation_order bigint GENERATED ALWAYS AS IDENTITY,
     PRIMARY KEY (facility_id, id),
     FOREIGN KEY (facility_id, court_id) REFERENCES courts (facility_id, id) ON DELETE CASCADE
 );
@@ -141,17 +141,16 @@ CREATE FUNCTION get_local_minute(instant timestamptz, business_date date, timezo
 RETURNS smallint LANGUAGE sql IMMUTABLE
 RETURN date_part('epoch', (instant AT TIME ZONE timezone) - business_date::timestamp) / 60;
 
-CREATE INDEX bookings_by_business_date ON bookings (facility_id, business_date);
 CREATE INDEX bookings_by_revision ON bookings (facility_id, revision);
 CREATE INDEX bookings_by_customer ON bookings (facility_id, customer_id, starts_at, id);
 CREATE INDEX bookings_by_series ON bookings (facility_id, series_id, starts_at)
     WHERE series_id IS NOT NULL;
 CREATE INDEX bookings_to_confirm ON bookings (facility_id, starts_at, id) WHERE status = 'pending';
+-- Also finds the bookings that are due a reminder.
 CREATE INDEX bookings_to_complete ON bookings (facility_id, starts_at, id) INCLUDE (ends_at)
     WHERE status = 'confirmed';
 CREATE INDEX bookings_to_collect ON bookings (facility_id, starts_at, id)
     WHERE status = 'completed' AND NOT paid;
-CREATE INDEX bookings_to_remind ON bookings (starts_at) WHERE status = 'confirmed';
 
 -- `change` holds ids, instants and amounts but no typed text, so erasing a customer leaves it.
 CREATE TABLE booking_history (
@@ -180,13 +179,12 @@ CREATE TABLE payments (
     -- The facility's business date at created_at.
     business_date date NOT NULL,
     -- Orders a booking's payments.
-    created_revision bigint NOT NULL,
+    creation_order bigint GENERATED ALWAYS AS IDENTITY,
     PRIMARY KEY (facility_id, id),
     FOREIGN KEY (facility_id, booking_id) REFERENCES bookings (facility_id, id) ON DELETE CASCADE
 );
 
 CREATE INDEX payments_by_booking ON payments (facility_id, booking_id);
-CREATE INDEX payments_by_business_date ON payments (facility_id, business_date);
 
 CREATE TABLE blocks (
     id uuid NOT NULL,

@@ -1,3 +1,7 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! Periods in which a court cannot be booked.
 
-pub fn configure(_config: &mut ServiceConfig) {}
+pub mod model;
+pub mod repository;
+mod routes;
+
+pub use routes::configure;

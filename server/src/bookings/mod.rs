@@ -1,3 +1,21 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! Bookings: their rules, history and pending tasks.
+//!
+//! A new booking goes through `creation`. Every later change is made to a `BookingEdit`, which
+//! applies the rules and collects the history, and is stored by `writes::save_booking_edits`.
 
-pub fn configure(_config: &mut ServiceConfig) {}
+pub mod context;
+pub mod creation;
+pub mod edit;
+pub mod history;
+pub mod model;
+pub mod page;
+pub mod pricing;
+pub mod repository;
+pub mod requests;
+mod routes;
+pub mod slot_rules;
+mod tasks;
+pub mod update;
+pub mod writes;
+
+pub use routes::configure;

@@ -1,3 +1,7 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! Courts, their sports and the dates on which they are active.
 
-pub fn configure(_config: &mut ServiceConfig) {}
+pub mod model;
+pub mod repository;
+mod routes;
+
+pub use routes::configure;

@@ -1,10 +1,11 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! Customer records, their stored statistics and their erasure.
 
-use crate::error::ApiResult;
-use crate::state::AppState;
+mod erasure;
+pub mod model;
+pub mod phone;
+pub mod repository;
+mod routes;
+pub mod statistics;
 
-pub fn configure(_config: &mut ServiceConfig) {}
-
-pub async fn refresh_expired_statistics(_state: &AppState) -> ApiResult<()> {
-    Ok(())
-}
+pub use routes::configure;
+pub use statistics::refresh_expired_statistics;

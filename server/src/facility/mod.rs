@@ -1,3 +1,9 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! The facility's settings, opening hours and business dates.
 
-pub fn configure(_config: &mut ServiceConfig) {}
+pub mod model;
+pub mod opening_hours;
+pub mod repository;
+mod routes;
+pub mod time_of_day;
+
+pub use routes::configure;

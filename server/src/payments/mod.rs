@@ -1,3 +1,7 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! Deposits and other payments that staff record against a booking. No money is processed.
 
-pub fn configure(_config: &mut ServiceConfig) {}
+pub mod model;
+pub mod repository;
+mod routes;
+
+pub use routes::configure;

@@ -1,3 +1,9 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! Price rules, and their resolution into the price of each half hour of the week.
 
-pub fn configure(_config: &mut ServiceConfig) {}
+mod gaps;
+pub mod intervals;
+pub mod model;
+pub mod repository;
+mod routes;
+
+pub use routes::configure;

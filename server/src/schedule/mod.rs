@@ -1,3 +1,6 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! The bookings and blocks of a range of business dates.
 
-pub fn configure(_config: &mut ServiceConfig) {}
+mod repository;
+mod routes;
+
+pub use routes::configure;

@@ -1,3 +1,8 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! Brings a device's cache up to date: the changes after its cursor, or a snapshot.
 
-pub fn configure(_config: &mut ServiceConfig) {}
+mod cursor;
+mod model;
+mod repository;
+mod routes;
+
+pub use routes::configure;
