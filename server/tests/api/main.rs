@@ -2,6 +2,7 @@
 //! They form one binary, because linking is the slowest part of building them.
 
 mod builders;
+mod random_writes;
 mod support;
 
 mod blocks;
