@@ -1,0 +1,1 @@
+export { EditBlockScreen as default } from '@/features/blocks/EditBlockScreen';

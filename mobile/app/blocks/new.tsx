@@ -1,0 +1,1 @@
+export { NewBlockScreen as default } from '@/features/blocks/NewBlockScreen';

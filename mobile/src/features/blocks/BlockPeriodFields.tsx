@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Chip, Column, DateField, Row, TimeField } from '@/components';
+import { useToday } from '@/features/calendar/useToday';
+import { useFacilityConfig } from '@/sync';
+import type { Interval } from '@/utils/interval';
+import { getBusinessDate, getOpenInterval } from '@/utils/openingHours';
+import { addDays, listDates } from '@/utils/time';
+
+import { type BlockPeriod, moveBlockStart, toBlockInterval, toBlockPeriod } from './blockForm';
+
+interface BlockPeriodFieldsProps {
+  period: BlockPeriod;
+  error: string | undefined;
+  onChange: (period: BlockPeriod) => void;
+}
+
+export function BlockPeriodFields({
+  period,
+  error,
+  onChange,
+}: BlockPeriodFieldsProps): ReactElement {
+  const { t } = useTranslation('blocks');
+  const { facility } = useFacilityConfig();
+  const { timezone } = facility;
+  const today = useToday();
+  const { start, end } = toBlockInterval(period, timezone);
+
+  function listPresets(): { label: string; interval: Interval }[] {
+    const date = getBusinessDate(facility, start);
+    const day = getOpenInterval(facility, date);
+    if (!day || start >= day.end) return [];
+    const weekEnds = listDates(date, addDays(date, 6)).map(
+      (weekDate) => getOpenInterval(facility, weekDate)?.end ?? day.end,
+    );
+    return [
+      { label: t('presets.untilClosing'), interval: { start, end: day.end } },
+      { label: t('presets.wholeDay'), interval: day },
+      { label: t('presets.week'), interval: { start, end: Math.max(...weekEnds) } },
+    ];
+  }
+
+  return (
+    <>
+      <Row align="flex-end">
+        <Column flex={3}>
+          <DateField
+            label={t('startDate')}
+            value={period.startDate}
+            today={today}
+            minDate={today}
+            onChange={(startDate) => onChange(moveBlockStart(period, { startDate }, timezone))}
+          />
+        </Column>
+        <Column flex={2}>
+          <TimeField
+            label={t('startTime')}
+            value={period.startTime}
+            onChange={(startTime) => onChange(moveBlockStart(period, { startTime }, timezone))}
+          />
+        </Column>
+      </Row>
+      <Row align="flex-end">
+        <Column flex={3}>
+          <DateField
+            label={t('endDate')}
+            value={period.endDate}
+            today={today}
+            minDate={period.startDate}
+            onChange={(endDate) => onChange({ ...period, endDate })}
+          />
+        </Column>
+        <Column flex={2}>
+          <TimeField
+            label={t('endTime')}
+            value={period.endTime}
+            onChange={(endTime) => onChange({ ...period, endTime })}
+          />
+        </Column>
+      </Row>
+      {error ? <Banner variant="compact" tone="danger" message={error} /> : null}
+      <Row wrap role="group" aria-label={t('presets.label')}>
+        {listPresets().map(({ label, interval }) => (
+          <Chip
+            key={label}
+            label={label}
+            selected={interval.start === start && interval.end === end}
+            onPress={() => onChange(toBlockPeriod(interval, timezone))}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}

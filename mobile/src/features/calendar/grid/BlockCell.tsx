@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { type ReactElement, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Pattern, Rect } from 'react-native-svg';
+
+import type { Block } from '@/api/types';
+import { Touchable } from '@/components';
+import { colors } from '@/constants/theme';
+import { toInterval } from '@/utils/interval';
+import { formatTimeRange } from '@/utils/time';
+
+import { type CellProps, cellStyles, countCellLines, getCellFrame } from './cell';
+import { CellText } from './CellText';
+
+const STRIPE_WIDTH = 6;
+const MAX_REASON_LINES = 4;
+
+interface BlockCellProps extends CellProps {
+  block: Block;
+  onRemove: (block: Block) => void;
+}
+
+export function BlockCell({
+  court,
+  layout,
+  timezone,
+  block,
+  onRemove,
+}: BlockCellProps): ReactElement {
+  const { t } = useTranslation('blocks');
+  const interval = toInterval(block);
+  const frame = getCellFrame(layout, interval);
+  const visibleRange = formatTimeRange(
+    Math.max(interval.start, layout.start),
+    Math.min(interval.end, layout.end),
+    timezone,
+  );
+  const removeBlock = (): void => onRemove(block);
+
+  return (
+    <Touchable
+      aria-label={[t('blocked'), court.name, visibleRange, block.reason].filter(Boolean).join(', ')}
+      accessibilityHint={t('hint')}
+      accessibilityActions={[{ name: 'unblock', label: t('unblockAction') }]}
+      onAccessibilityAction={removeBlock}
+      onLongPress={removeBlock}
+      onPress={() => router.push(`/blocks/${block.id}`)}
+      style={[cellStyles.cell, styles.block, frame]}
+    >
+      <Stripes />
+      {block.reason ? (
+        <CellText
+          isTitle
+          tone="neutral"
+          numberOfLines={Math.min(countCellLines(layout, frame) - 1, MAX_REASON_LINES)}
+        >
+          {block.reason}
+        </CellText>
+      ) : null}
+      <CellText tone="neutral">{t('blocked')}</CellText>
+    </Touchable>
+  );
+}
+
+function Stripes(): ReactElement {
+  const patternId = useId();
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%">
+        <Pattern
+          id={patternId}
+          width={2 * STRIPE_WIDTH}
+          height={2 * STRIPE_WIDTH}
+          patternUnits="userSpaceOnUse"
+          patternTransform="rotate(45)"
+        >
+          <Rect width={STRIPE_WIDTH} height={2 * STRIPE_WIDTH} fill={colors.border} />
+        </Pattern>
+        <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { backgroundColor: colors.input },
+});

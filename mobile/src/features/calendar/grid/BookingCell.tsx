@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Touchable } from '@/components';
+import { spacing, statusTones, tones } from '@/constants/theme';
+import { getStatusLabel, STATUS_ICONS } from '@/features/bookings/bookingStatus';
+import { getCustomerName } from '@/features/customers/customerName';
+import { t } from '@/i18n';
+import { useCustomer } from '@/sync';
+import { countMinutesBetween, formatDuration, formatTime, formatTimeRange } from '@/utils/time';
+
+import { type CellProps, cellStyles, countCellLines, getCellFrame } from './cell';
+import { CellText } from './CellText';
+import { type GridBooking, MARKER_ICONS } from './gridBooking';
+
+const MAX_NAME_LINES = 3;
+/** The narrowest column that fits "18:00 · 1h30". */
+const MIN_WIDTH_FOR_DURATION = 84;
+
+export function BookingCell({
+  court,
+  layout,
+  timezone,
+  booking,
+}: CellProps & { booking: GridBooking }): ReactElement {
+  const name = getCustomerName(useCustomer(booking.customerId));
+  const { start, end, markers, status } = booking;
+  const isRejected = markers.includes('rejected');
+  const tone = isRejected ? 'danger' : statusTones[status];
+  const frame = getCellFrame(layout, booking);
+  // One line is for the icons, and one for the time when the name keeps at least one.
+  const textLineCount = countCellLines(layout, frame) - 1;
+  const showsDuration =
+    !isRejected && layout.columnWidth >= MIN_WIDTH_FOR_DURATION * layout.fontScale;
+  const label = [
+    name,
+    court.name,
+    formatTimeRange(start, end, timezone),
+    ...(isRejected ? [] : [getStatusLabel(status)]),
+    ...markers.map((marker) => t(`calendar:${marker}`)),
+  ];
+
+  return (
+    <Touchable
+      aria-label={label.join(', ')}
+      onPress={() => router.push(booking.href)}
+      style={[
+        cellStyles.cell,
+        styles.booking,
+        isRejected && styles.rejected,
+        frame,
+        { backgroundColor: tones[tone].fill, borderColor: tones[tone].text },
+      ]}
+    >
+      <CellText
+        isTitle
+        tone={tone}
+        numberOfLines={Math.min(Math.max(textLineCount - 1, 1), MAX_NAME_LINES)}
+      >
+        {name}
+      </CellText>
+      {textLineCount > 1 && (
+        <CellText tone={tone}>
+          {formatTime(start, timezone)}
+          {showsDuration && ` · ${formatDuration(countMinutesBetween(start, end))}`}
+        </CellText>
+      )}
+      <View style={styles.icons}>
+        {markers.map((marker) => (
+          <Icon key={marker} name={MARKER_ICONS[marker]} size={13} tone={tone} />
+        ))}
+        {!isRejected && <Icon name={STATUS_ICONS[status]} size={13} tone={tone} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  booking: { borderLeftWidth: 3, paddingRight: spacing.xxs },
+  // A rejected booking holds no slot, so whatever took its place stays visible beside it.
+  rejected: { left: '40%', zIndex: 1, borderWidth: 1, borderLeftWidth: 1, borderStyle: 'dashed' },
+  icons: {
+    position: 'absolute',
+    right: spacing.xs,
+    bottom: spacing.xs,
+    flexDirection: 'row',
+    gap: spacing.xxs,
+  },
+});
