@@ -56,3 +56,16 @@ CREATE TABLE sent_reminders (
     starts_at timestamptz NOT NULL,
     PRIMARY KEY (facility_id, booking_id, starts_at)
 );
+
+CREATE FUNCTION find_due_reminders(facility facilities, instant timestamptz)
+RETURNS SETOF bookings LANGUAGE sql STABLE AS $$
+    SELECT b.* FROM bookings b
+    WHERE b.facility_id = facility.id AND facility.deletion_requested_at IS NULL
+        AND b.status = 'confirmed'
+        AND b.starts_at > instant
+        AND b.starts_at <= instant + make_interval(mins => facility.reminder_minutes)
+        AND NOT EXISTS (
+            SELECT FROM sent_reminders s
+            WHERE (s.facility_id, s.booking_id, s.starts_at) = (b.facility_id, b.id, b.starts_at)
+        )
+$$;

@@ -20,6 +20,16 @@ struct Job {
 
 const JOBS: &[Job] = &[
     Job {
+        name: "record_reminders",
+        interval: Duration::from_secs(10),
+        run_step: |state| Box::pin(notifications::record_due_reminders(state)),
+    },
+    Job {
+        name: "send_pushes",
+        interval: Duration::from_secs(1),
+        run_step: |state| Box::pin(notifications::send_due_pushes(state)),
+    },
+    Job {
         name: "extend_series",
         interval: HOUR,
         run_step: |state| Box::pin(series::extend_open_series(state)),

@@ -7,6 +7,8 @@ use uuid::Uuid;
 
 use crate::auth::AuthenticatedUser;
 use crate::error::{ApiResult, ErrorCode};
+use crate::jobs::run_for_each_facility;
+use crate::mail::EmailAddress;
 use crate::state::AppState;
 use crate::transaction::FacilityTransaction;
 
@@ -28,7 +30,26 @@ pub async fn request_deletion(
     if normalize_name(typed_facility_name) != normalize_name(&facility.name) {
         return Err(ErrorCode::FacilityNameMismatch.into());
     }
-    let mut transaction = FacilityTransaction::begin_job(state, facility.id).await?;
+    suspend_facility(state, facility.id, user.id).await
+}
+
+/// Acts on a request that reached the operator by e-mail. Returns whether the account exists.
+pub async fn request_deletion_by_email(state: &AppState, email: &EmailAddress) -> ApiResult<bool> {
+    let user_id = sqlx::query_scalar!("SELECT id FROM users WHERE email = $1", email.as_str())
+        .fetch_optional(&state.pool)
+        .await?;
+    let Some(user_id) = user_id else {
+        return Ok(false);
+    };
+    match find_owned_facility(&state.pool, user_id).await? {
+        Some(facility) => suspend_facility(state, facility.id, user_id).await?,
+        None => delete_account_now(state, user_id).await?,
+    }
+    Ok(true)
+}
+
+async fn suspend_facility(state: &AppState, facility_id: Uuid, owner_id: Uuid) -> ApiResult<()> {
+    let mut transaction = FacilityTransaction::begin_job(state, facility_id).await?;
     sqlx::query!(
         "WITH request AS (
              INSERT INTO deletion_requests
@@ -38,8 +59,8 @@ pub async fn request_deletion(
          )
          UPDATE facilities SET deletion_requested_at = $3
          WHERE id = $2 AND deletion_requested_at IS NULL",
-        user.id,
-        facility.id,
+        owner_id,
+        facility_id,
         transaction.now,
         transaction.now + GRACE_PERIOD
     )
@@ -75,7 +96,7 @@ pub async fn purge_due_accounts(state: &AppState) -> ApiResult<()> {
     )
     .fetch_all(&state.pool)
     .await?;
-    crate::jobs::run_for_each_facility(state, facility_ids, purge_facility).await
+    run_for_each_facility(state, facility_ids, purge_facility).await
 }
 
 async fn purge_facility(mut transaction: FacilityTransaction) -> ApiResult<()> {

@@ -1,5 +1,7 @@
 //! What anyone can read without signing in: the operator's contact and the legal pages.
 
+mod legal_pages;
+
 use actix_web::get;
 use actix_web::web::{Data, Json};
 use serde::Serialize;
@@ -10,7 +12,11 @@ use crate::settings::Settings;
 use crate::state::AppState;
 
 pub fn configure(config: &mut ServiceConfig) {
-    config.service(get_operator);
+    config
+        .service(get_operator)
+        .service(legal_pages::get_privacy_page)
+        .service(legal_pages::get_terms_page)
+        .service(legal_pages::get_account_deletion_page);
 }
 
 /// Whoever runs this server and answers for support and privacy requests.
