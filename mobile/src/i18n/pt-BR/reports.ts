@@ -1,1 +1,129 @@
-export default {} as const;
+export default {
+  title: 'Relatórios',
+  period: {
+    label: 'Tipo de período',
+    day: 'Dia',
+    week: 'Semana',
+    month: 'Mês',
+    custom: 'Período',
+    previous: 'Período anterior',
+    next: 'Próximo período',
+    pickDate: 'Ir para a data',
+    change: '{{period}}. Escolher outra data',
+    from: 'De',
+    to: 'Até',
+  },
+  courtFilter: {
+    title: 'Filtrar por quadra',
+    allChip: 'Quadra: todas',
+    all: 'Todas as quadras',
+    selected: 'Quadra: {{name}}',
+    inactive: 'Desativada',
+    deleted: 'Excluída',
+  },
+  revenue: {
+    title: 'Faturamento',
+    explanation: 'É a soma das reservas concluídas e das faltas que foram pagas, no dia do jogo.',
+    explain: 'Entender o faturamento',
+    previous: 'Período anterior: {{amount}}',
+    previousSoFar: 'No anterior, até este ponto: {{amount}}',
+    selection: '{{period}} · ocupação {{rate}}',
+    summary: 'Gráfico de faturamento. Melhor resultado: {{best}}. Em ordem: {{values}}.',
+    emptySummary: 'Gráfico de faturamento, sem valores neste período.',
+  },
+  comparison: {
+    full: 'Período anterior ({{period}}): {{previous}}.',
+    inProgress:
+      'Como o período ainda não terminou, a comparação vai só até este ponto: {{current}} agora, contra {{previous}} no anterior ({{period}}).',
+    points: '{{value}} p.p.',
+    up: 'alta de {{change}}',
+    down: 'queda de {{change}}',
+    unchanged: 'igual ao período anterior',
+  },
+  occupancy: {
+    title: 'Ocupação',
+    explanation:
+      'É a parte do horário de funcionamento tomada por reservas confirmadas, concluídas ou com falta, sem contar os bloqueios.',
+    detail: '{{booked}} reservadas de {{open}} disponíveis.',
+  },
+  cancellations: {
+    title: 'Cancelamentos',
+    explanation:
+      'É a parte das reservas que o próprio cliente cancelou; chuva e manutenção não entram.',
+  },
+  noShows: {
+    title: 'Faltas',
+    explanation: 'É a parte das reservas em que o cliente não apareceu.',
+  },
+  shareOfBookings: '{{part}} de {{total}}',
+  bookingCount_zero: 'Nenhuma reserva',
+  bookingCount_one: '1 reserva',
+  bookingCount_other: '{{formattedCount}} reservas',
+  unmarked: {
+    title: '{{amount}} fora do faturamento',
+    message_one: '1 jogo já terminou e ainda não foi concluído.',
+    message_other: '{{count}} jogos já terminaram e ainda não foram concluídos.',
+    action: 'Resolver',
+  },
+  heatmap: {
+    title: 'Ocupação por horário',
+    explanation: 'Quanto mais escuro, mais cheio; toque para ver o valor.',
+    empty: 'Vazio',
+    full: 'Lotado',
+    summary: 'Mapa de ocupação por dia e hora. Horário mais cheio de cada dia: {{values}}.',
+    emptySummary: 'Mapa de ocupação por dia e hora, sem horários reservados.',
+  },
+  hourOfWeek: '{{weekday}}, {{time}}',
+  hourAfterMidnight: '{{weekday}}, {{time}} (madrugada)',
+  bookedOfOpen: '{{booked}} de {{open}}',
+  topHours: {
+    title: 'Melhores horários',
+    explanation: 'Os horários com a maior ocupação no período.',
+  },
+  emptiestHours: {
+    title: 'Horários mais vazios',
+    explanation: 'Onde mais sobra quadra: um preço menor pode trazer movimento.',
+    freeTime: '{{rate}} · {{duration}} sem reserva',
+    action: 'Criar preço',
+    actionFor: 'Criar preço para {{hour}}',
+  },
+  courts: {
+    title: 'Por quadra',
+    explanation: 'Quanto cada quadra faturou e quanto do horário dela foi ocupado.',
+    detail: 'Ocupação {{rate}}',
+  },
+  sports: {
+    title: 'Por esporte',
+    explanation: 'Quanto cada esporte faturou e quanto do horário total ele ocupou.',
+    detail: 'Ocupação {{rate}} · {{duration}}',
+  },
+  customers: {
+    title: 'Melhores clientes',
+    explanation: 'Quem mais somou no faturamento do período.',
+  },
+  payments: {
+    title: 'Dinheiro recebido',
+    explanation: 'Pagamentos e sinais pela data em que entraram, sem os que foram devolvidos.',
+    detail: '{{rate}} do total',
+  },
+  losses: {
+    title: 'Faturamento perdido',
+    explanation: 'O valor dessas reservas, descontados os sinais que ficaram com você.',
+    lateCancellations: 'Cancelamentos tardios',
+    unpaidNoShows: 'Faltas não pagas',
+    none: 'Nada perdido neste período',
+  },
+  empty: {
+    title: 'Nenhuma reserva neste período',
+    message: 'O faturamento e a ocupação aparecem aqui assim que houver reservas.',
+    action: 'Abrir a agenda',
+  },
+  offline: {
+    message: 'Os relatórios precisam de conexão. Conecte-se à internet para ver seus números.',
+    stale: 'Os relatórios precisam de conexão. Estes números podem estar desatualizados.',
+  },
+  error: {
+    title: 'Não deu para carregar o relatório',
+    stale: 'Não deu para atualizar. Estes números podem estar desatualizados.',
+  },
+} as const;
