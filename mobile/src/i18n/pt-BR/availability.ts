@@ -1,1 +1,36 @@
-export default {} as const;
+export default {
+  title: 'Tem horário?',
+  date: 'Dia',
+  changeDate: '{{date}}. Escolher outro dia',
+  previousDay: 'Dia anterior',
+  nextDay: 'Dia seguinte',
+  sport: 'Esporte',
+  duration: 'Duração',
+  dayPart: 'Período do dia',
+  dayParts: { all: 'Dia todo', morning: 'Manhã', afternoon: 'Tarde', evening: 'Noite' },
+  slotCount_one: '{{count}} horário livre',
+  slotCount_other: '{{count}} horários livres',
+  until: 'até {{time}}',
+  noPrice: 'A combinar',
+  bookSlot: 'Reservar {{court}}, {{time}}, {{price}}',
+  share_one: 'Enviar {{count}} horário',
+  share_other: 'Enviar {{count}} horários',
+  closed: { title: 'Fechado neste dia', message: 'Seu espaço não abre nesse dia da semana.' },
+  full: {
+    title: 'Nenhum horário livre',
+    message: 'Tente outra duração, outro período ou outro dia.',
+  },
+  showNextDay: 'Ver o dia seguinte',
+  notCached: {
+    title: 'Este dia não está no aparelho',
+    message: 'Sem internet não dá para saber o que está livre. Conecte-se ou escolha outro dia.',
+  },
+  noCourts: {
+    title: 'Nenhuma quadra ativa',
+    message: 'Os horários livres aparecem aqui quando houver uma quadra ativa.',
+  },
+  text: {
+    heading: 'Horários livres · {{sport}} · {{duration}}',
+    closing: 'Quer reservar? É só responder com o horário.',
+  },
+} as const;

@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isConnectionError } from '@/api';
+import type { ApiSchema } from '@/api/types';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  ErrorState,
+  Icon,
+  ListSkeleton,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '@/components';
+import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
+import { useNow } from '@/services';
+import { useFacilityConfig } from '@/sync';
+import { toInterval } from '@/utils/interval';
+
+import { formatPeriod, getClosureStatus } from './closurePeriod';
+import { useClosures } from './closureQueries';
+import { ClosureStatusBadge } from './ClosureStatusBadge';
+import { formatCourtNames } from './courtNames';
+
+type CourtClosure = ApiSchema<'CourtClosure'>;
+
+export function ClosureListScreen(): ReactElement {
+  const { t } = useTranslation('closures');
+  const now = useNow();
+  const { data: closures, error, refetch } = useClosures();
+  const isCurrent = (closure: CourtClosure): boolean =>
+    ['scheduled', 'active'].includes(getClosureStatus(closure, now));
+
+  function renderContent(): ReactElement {
+    if (!closures)
+      return error ? (
+        <ErrorState offline={isConnectionError(error)} onRetry={refetch} />
+      ) : (
+        <ListSkeleton rowCount={3} />
+      );
+    if (closures.length === 0)
+      return (
+        <EmptyState
+          illustration="rain"
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+        />
+      );
+    return (
+      <>
+        <ClosureSection title={t('list.current')} closures={closures.filter(isCurrent).reverse()} />
+        <ClosureSection
+          title={t('list.past')}
+          closures={closures.filter((closure) => !isCurrent(closure))}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      banner={<ConnectionBanner />}
+      onRefresh={refetch}
+      footer={
+        <Button
+          icon="rainy-outline"
+          label={t('add')}
+          onPress={() => router.push('/closures/new')}
+        />
+      }
+    >
+      {renderContent()}
+    </Screen>
+  );
+}
+
+function ClosureSection({
+  title,
+  closures,
+}: {
+  title: string;
+  closures: readonly CourtClosure[];
+}): ReactElement | null {
+  const { t } = useTranslation('closures');
+  const { facility, courts } = useFacilityConfig();
+  const now = useNow();
+  if (closures.length === 0) return null;
+
+  return (
+    <Section title={title}>
+      {closures.map((closure) => (
+        <Card key={closure.id} onPress={() => router.push(`/closures/${closure.id}`)}>
+          <Row>
+            <Column gap="xs" flex>
+              <Row wrap>
+                <Text variant="bodyStrong">{closure.reason}</Text>
+                <ClosureStatusBadge status={getClosureStatus(closure, now)} />
+              </Row>
+              <Text tabular>{formatPeriod(toInterval(closure), facility.timezone)}</Text>
+              <Text variant="secondary">
+                {`${formatCourtNames(courts, closure.courtIds)} · ${t('cancelledCount', { count: closure.cancelledBookingIds.length })}`}
+              </Text>
+            </Column>
+            <Icon name="chevron-forward" size={18} color="textDisabled" />
+          </Row>
+        </Card>
+      ))}
+    </Section>
+  );
+}

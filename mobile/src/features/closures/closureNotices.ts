@@ -1,0 +1,74 @@
+import type { ApiSchema } from '@/api/types';
+import { getGreeting } from '@/features/messages/bookingMessages';
+import { t } from '@/i18n';
+import { formatMoney } from '@/utils/money';
+import { formatTimeRange, formatWeekdayDate } from '@/utils/time';
+
+type CancelledBooking = ApiSchema<'CancelledBooking'>;
+
+/** What one customer must be told about a closure. */
+export interface CustomerNotice {
+  customerId: string;
+  bookings: CancelledBooking[];
+  refundedCents: number;
+  keptCents: number;
+}
+
+/** Groups `bookings` by customer, in the order of each customer's first booking. */
+export function groupNotices(bookings: readonly CancelledBooking[]): CustomerNotice[] {
+  const notices = new Map<string, CustomerNotice>();
+  for (const booking of bookings) {
+    const { customerId } = booking;
+    const notice = notices.get(customerId) ?? {
+      customerId,
+      bookings: [],
+      refundedCents: 0,
+      keptCents: 0,
+    };
+    notice.bookings.push(booking);
+    notice.refundedCents += booking.refundedCents;
+    notice.keptCents += booking.paidCents;
+    notices.set(customerId, notice);
+  }
+  return [...notices.values()];
+}
+
+interface NoticeMessageInput {
+  facility: { name: string; timezone: string };
+  customerName: string;
+  reason: string;
+  notice: CustomerNotice;
+  getCourtName: (courtId: string) => string;
+}
+
+export function buildNoticeMessage({
+  facility,
+  customerName,
+  reason,
+  notice,
+  getCourtName,
+}: NoticeMessageInput): string {
+  const intro = t('closures:message.intro', {
+    count: notice.bookings.length,
+    facility: facility.name,
+  });
+  const bookingLines = notice.bookings.map((booking) =>
+    [
+      formatWeekdayDate(booking.businessDate),
+      formatTimeRange(booking.startsAt, booking.endsAt, facility.timezone),
+      getCourtName(booking.courtId),
+    ].join(' · '),
+  );
+  const details: string[] = [t('closures:message.reason', { reason })];
+  if (notice.refundedCents > 0)
+    details.push(t('closures:message.refund', { amount: formatMoney(notice.refundedCents) }));
+
+  return [
+    [getGreeting(customerName), intro],
+    bookingLines,
+    details,
+    [t('closures:message.closing')],
+  ]
+    .map((lines) => lines.join('\n'))
+    .join('\n\n');
+}

@@ -1,0 +1,23 @@
+import { countOccurrences, formatFrequency } from './recurrence';
+
+describe('countOccurrences', () => {
+  it.each([
+    [1, '2027-01-14', 1],
+    [1, '2027-02-03', 3],
+    [1, '2027-02-04', 4],
+    [2, '2027-02-04', 2],
+    [1, '2027-01-13', 0],
+  ])('counts games every %d weeks from 14/01 until %s', (intervalWeeks, endDate, expected) => {
+    expect(countOccurrences('2027-01-14', intervalWeeks, endDate)).toBe(expected);
+  });
+});
+
+describe('formatFrequency', () => {
+  it.each([
+    ['2027-01-14', 1, 'Toda quinta'],
+    ['2027-01-16', 1, 'Todo sábado'],
+    ['2027-01-14', 2, 'Quinta, a cada 2 semanas'],
+  ])('describes %s every %d weeks', (date, intervalWeeks, expected) => {
+    expect(formatFrequency(date, intervalWeeks)).toBe(expected);
+  });
+});
