@@ -65,7 +65,6 @@ export interface PushGateway {
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
 export interface LocalReminder {
-  id: string;
   bookingId: string;
   title: string;
   body: string;

@@ -49,13 +49,20 @@ async function getPermission(): Promise<NotificationPermission> {
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
+/** Scheduling an identifier again replaces it, so an interruption loses no valid reminder. */
 async function replaceReminders(reminders: readonly LocalReminder[]): Promise<void> {
   await createChannel();
-  await Notifications.cancelAllScheduledNotificationsAsync();
+  const bookingIds = new Set(reminders.map((reminder) => reminder.bookingId));
+  const scheduled = await Notifications.getAllScheduledNotificationsAsync();
   await Promise.all(
-    reminders.map(({ id, bookingId, title, body, firesAt }) =>
+    scheduled
+      .filter(({ identifier }) => !bookingIds.has(identifier))
+      .map(({ identifier }) => Notifications.cancelScheduledNotificationAsync(identifier)),
+  );
+  await Promise.all(
+    reminders.map(({ bookingId, title, body, firesAt }) =>
       Notifications.scheduleNotificationAsync({
-        identifier: id,
+        identifier: bookingId,
         content: { title, body, sound: true, data: { bookingId } },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
