@@ -1,6 +1,7 @@
 import type {
   Block,
   Booking,
+  BookingDetail,
   Court,
   Customer,
   Facility,
@@ -110,6 +111,10 @@ export function buildBooking(overrides: Partial<Booking> = {}): Booking {
     version: 1,
     ...overrides,
   };
+}
+
+export function buildBookingDetail(overrides: Partial<BookingDetail> = {}): BookingDetail {
+  return { ...buildBooking(), history: [], payments: [], ...overrides };
 }
 
 /** Today from 10:00 to 11:00. */

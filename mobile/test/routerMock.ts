@@ -38,3 +38,4 @@ export function Redirect({ href }: { href: unknown }) {
   useEffect(() => void router.replace(href), [href]);
   return null;
 }
+export const usePathname = () => '/';

@@ -75,7 +75,12 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: 14, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
   title: { flex: 1 },
   unreadDot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.primary },
 });

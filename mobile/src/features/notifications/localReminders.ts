@@ -1,7 +1,14 @@
 import type { Booking, Customer, FacilityConfig } from '@/api/types';
 import { t } from '@/i18n';
 import type { LocalReminder } from '@/services';
-import { formatDateTime, formatDayMonth, formatTime, MINUTE_MS, toEpochMs, toLocalDate } from '@/utils/time';
+import {
+  formatDateTime,
+  formatDayMonth,
+  formatTime,
+  MINUTE_MS,
+  toEpochMs,
+  toLocalDate,
+} from '@/utils/time';
 
 /** iOS keeps this many scheduled notifications for an app. */
 const MAX_REMINDER_COUNT = 64;
