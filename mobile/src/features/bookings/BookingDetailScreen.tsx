@@ -16,7 +16,7 @@ import {
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { BookingPayments } from '@/features/payments/BookingPayments';
 import { usePaymentMethod } from '@/features/payments/usePaymentMethod';
-import { SeriesLink } from '@/features/series/SeriesLink';
+import { SeriesLink } from '@/features/series';
 import { useSession } from '@/session';
 import { useCustomer } from '@/sync';
 import { countMinutesBetween } from '@/utils/time';
@@ -88,7 +88,11 @@ function BookingDetail({ booking, query }: BookingDetailProps): ReactElement {
         <Divider />
         <BookingPayments booking={booking} actions={actions} />
       </Card>
-      {booking.seriesId !== null && <SeriesLink seriesId={booking.seriesId} />}
+      {booking.seriesId !== null && (
+        <ListGroup>
+          <SeriesLink seriesId={booking.seriesId} />
+        </ListGroup>
+      )}
       {booking.cancellationSource !== null && (
         <Section title={t('detail.cancellation')}>
           <Card>

@@ -16,9 +16,12 @@ import {
   useToast,
 } from '@/components';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
-import { EndSeriesSummary } from '@/features/series/EndSeriesSummary';
-import { SeriesScopeField } from '@/features/series/SeriesScopeField';
-import { useEndSeries } from '@/features/series/useEndSeries';
+import {
+  EndSeriesSummary,
+  type SeriesScope,
+  SeriesScopeField,
+  useEndSeries,
+} from '@/features/series';
 
 import { BookingLoader } from './BookingLoader';
 import { canChangeStatus } from './bookingRules';
@@ -35,7 +38,7 @@ function CancellationForm({ booking }: { booking: Booking }): ReactElement {
   const getBookingErrorMessage = useBookingErrorMessage();
   const updateBooking = useUpdateBooking();
   const endSeries = useEndSeries();
-  const [scope, setScope] = useState<'single' | 'following'>('single');
+  const [scope, setScope] = useState<SeriesScope>('single');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { control, formState, handleSubmit } = useForm({
     resolver: valibotResolver(createCancellationSchema(booking.paidCents > 0)),

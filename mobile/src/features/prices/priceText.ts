@@ -1,4 +1,5 @@
 import type { ApiSchema, Court } from '@/api/types';
+import { listActiveCourts } from '@/features/calendar/activeCourts';
 import { t } from '@/i18n';
 import { getWeekdayName, WEEKDAYS_FROM_MONDAY } from '@/i18n/weekdays';
 import { getSportLabel } from '@/utils/sports';
@@ -33,7 +34,7 @@ export function formatRuleSport(sport: string | null): string {
 }
 
 export function coversActiveCourts(courtIds: readonly string[], courts: readonly Court[]): boolean {
-  return courts.every(({ id, active, deletedAt }) => !active || deletedAt || courtIds.includes(id));
+  return listActiveCourts(courts).every(({ id }) => courtIds.includes(id));
 }
 
 /** `'Areia 1 e Areia 2 · domingo, 08:00–12:00'` */
