@@ -1,0 +1,1 @@
+export { CancelBookingScreen as default } from '@/features/bookings/CancelBookingScreen';

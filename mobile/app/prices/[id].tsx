@@ -1,0 +1,1 @@
+export { EditPriceRuleScreen as default } from '@/features/prices/PriceRuleEditorScreen';

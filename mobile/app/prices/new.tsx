@@ -1,0 +1,1 @@
+export { NewPriceRuleScreen as default } from '@/features/prices/PriceRuleEditorScreen';
