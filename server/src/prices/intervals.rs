@@ -241,8 +241,8 @@ mod tests {
         #[test]
         fn price_equals_a_minute_by_minute_reference(
             rules in prop::collection::vec(generate_rule(), 0..25),
-            start_minute in (0..7 * 48).prop_map(|step| step * 30),
-            duration_minutes in (1..=16).prop_map(|step_count| step_count * 30),
+            start_minute in (0..7 * 48_i32).prop_map(|step| step * 30),
+            duration_minutes in (1..=16_i32).prop_map(|step_count| step_count * 30),
         ) {
             let sunday_midnight = parse_local_time("2030-03-03 00:00");
             let starts_at = sunday_midnight + TimeDelta::minutes(start_minute.into());
