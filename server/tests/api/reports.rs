@@ -1,1 +1,4 @@
-
+mod examples;
+mod properties;
+mod reference;
+mod scenario;
