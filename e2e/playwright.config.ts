@@ -26,6 +26,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'tests' },
+    { name: 'operations', testDir: 'operations', timeout: 600_000 },
     {
       name: 'screenshots-390',
       testDir: 'screenshots',

@@ -24,7 +24,7 @@ export interface BookingFields extends Fields {
 
 /** A user who arranges test data through the public API. */
 export class ApiUser {
-  private accessToken = '';
+  accessToken = '';
 
   constructor(
     private readonly server: DevServer,

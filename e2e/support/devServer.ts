@@ -3,25 +3,32 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
+export const SERVER_BUILD_DIRECTORY = path.join(__dirname, '../../server/target/debug');
+
 const SERVER_BINARY =
-  process.env.E2E_SERVER_BINARY ??
-  path.join(__dirname, '../../server/target/debug/quadrario-dev-server');
+  process.env.E2E_SERVER_BINARY ?? path.join(SERVER_BUILD_DIRECTORY, 'quadrario-dev-server');
 
 export interface DevServerOptions {
   startTime: string;
   hasDemoData: boolean;
+  /** A database that outlives the process. Defaults to a temporary one. */
+  databaseUrl: string | undefined;
 }
 
-/** A dev server process on a temporary database, with its `/dev` routes. */
+/** A dev server process, with its `/dev` routes. */
 export class DevServer {
   private constructor(
     readonly url: string,
     private readonly serverProcess: ChildProcess,
   ) {}
 
-  static async start({ startTime, hasDemoData }: DevServerOptions): Promise<DevServer> {
-    const flags = ['--ephemeral', '--port', '0', '--now', startTime];
-    const serverProcess = spawn(SERVER_BINARY, hasDemoData ? flags : [...flags, '--no-demo'], {
+  static async start(options: DevServerOptions, port = '0'): Promise<DevServer> {
+    const flags = [
+      ...['--port', port, '--now', options.startTime],
+      ...(options.databaseUrl ? ['--database-url', options.databaseUrl] : ['--ephemeral']),
+      ...(options.hasDemoData ? [] : ['--no-demo']),
+    ];
+    const serverProcess = spawn(SERVER_BINARY, flags, {
       env: { ...process.env, RUST_LOG: 'error' },
       stdio: ['ignore', 'pipe', 'inherit'],
     });

@@ -38,9 +38,10 @@ async function configureDevice(
 export const test = base.extend<Fixtures>({
   startTime: [toInstant('07:00'), { option: true }],
   hasDemoData: [false, { option: true }],
+  databaseUrl: [undefined, { option: true }],
 
-  server: async ({ startTime, hasDemoData }, provide) => {
-    const server = await DevServer.start({ startTime, hasDemoData });
+  server: async ({ startTime, hasDemoData, databaseUrl }, provide) => {
+    const server = await DevServer.start({ startTime, hasDemoData, databaseUrl });
     await provide(server);
     await server.stop();
   },
