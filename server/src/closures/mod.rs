@@ -1,3 +1,9 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! Closing courts for a period, as for rain or a holiday.
 
-pub fn configure(_config: &mut ServiceConfig) {}
+mod gaps;
+pub mod model;
+mod repository;
+mod routes;
+pub mod writes;
+
+pub use routes::configure;

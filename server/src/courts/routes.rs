@@ -7,6 +7,7 @@ use super::model::{Court, CreateCourtRequest, ReorderCourtsRequest, UpdateCourtR
 use super::repository;
 use crate::auth::Owner;
 use crate::error::{ApiResult, ErrorCode};
+use crate::series::end_court_series;
 use crate::state::AppState;
 use crate::transaction::FacilityTransaction;
 use crate::validation::ValidatedJson;
@@ -74,6 +75,9 @@ async fn update_court(
     let mut transaction = FacilityTransaction::begin(&state, &owner).await?;
     let court = request.apply_to(repository::load_court(&mut transaction, *id).await?);
     repository::update_court(&mut transaction, &court).await?;
+    if !court.active {
+        end_court_series(&mut transaction, court.id).await?;
+    }
     transaction.commit().await?;
     Ok(Json(court))
 }
@@ -103,6 +107,7 @@ async fn delete_court(
         ..court
     };
     repository::update_court(&mut transaction, &court).await?;
+    end_court_series(&mut transaction, court.id).await?;
     prices::repository::delete_court_price_rules(&mut transaction, court.id).await?;
     blocks::repository::delete_future_court_blocks(&mut transaction, court.id).await?;
     transaction.commit().await?;

@@ -7,12 +7,14 @@ use crate::bookings::model::{Booking, DepositOutcome};
 use crate::bookings::writes::{cancel_bookings, record_alert};
 use crate::error::ApiResult;
 use crate::notifications::NotificationType;
+use crate::series::end_customer_series;
 use crate::transaction::{DeletionType, FacilityTransaction};
 
 pub async fn erase_customer(
     transaction: &mut FacilityTransaction,
     customer_id: Uuid,
 ) -> ApiResult<()> {
+    end_customer_series(transaction, customer_id).await?;
     cancel_future_bookings(transaction, customer_id).await?;
     erase_personal_data(transaction, customer_id).await?;
     transaction

@@ -16,7 +16,7 @@ pub const DEFAULT_REMINDER_MINUTES: i32 = 120;
 /// The effective date of a version that also applies to every date before it was written.
 pub const EARLIEST_EFFECTIVE_DATE: NaiveDate = NaiveDate::from_ymd_opt(1, 1, 1).unwrap();
 
-const BRAZILIAN_TIMEZONES: [Tz; 16] = [
+pub const BRAZILIAN_TIMEZONES: [Tz; 16] = [
     Tz::America__Araguaina,
     Tz::America__Bahia,
     Tz::America__Belem,
