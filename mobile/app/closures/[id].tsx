@@ -1,0 +1,1 @@
+export { ClosureDetailScreen as default } from '@/features/closures/ClosureDetailScreen';

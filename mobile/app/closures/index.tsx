@@ -1,0 +1,1 @@
+export { ClosureListScreen as default } from '@/features/closures/ClosureListScreen';

@@ -1,0 +1,1 @@
+export { RepriceSeriesScreen as default } from '@/features/series/RepriceSeriesScreen';
