@@ -16,12 +16,9 @@ import {
   useToast,
 } from '@/components';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
-import {
-  EndSeriesSummary,
-  type SeriesScope,
-  SeriesScopeField,
-  useEndSeries,
-} from '@/features/series';
+import { EndSeriesSummary } from '@/features/series/EndSeriesSummary';
+import { type SeriesScope, SeriesScopeField } from '@/features/series/SeriesScopeField';
+import { useEndSeries } from '@/features/series/useEndSeries';
 
 import { BookingLoader } from './BookingLoader';
 import { canChangeStatus } from './bookingRules';

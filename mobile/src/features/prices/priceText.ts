@@ -9,7 +9,7 @@ export type PriceGap = ApiSchema<'PriceGap'>;
 /** `['a', 'b', 'c']` → `'a, b e c'`. Hermes has no Intl.ListFormat. */
 function joinWords(words: readonly string[]): string {
   if (words.length < 2) return words.join('');
-  return t('prices:listPair', { head: words.slice(0, -1).join(', '), last: words.at(-1) });
+  return t('prices:listPair', { head: words.slice(0, -1).join(', '), last: words.at(-1) ?? '' });
 }
 
 /** `'todos os dias'`, `'seg a sex'`, `'sáb e dom'` or `'domingo'` */
@@ -21,7 +21,7 @@ export function formatWeekdays(weekdays: readonly number[]): string {
   const names = orderedWeekdays.map((weekday) => getWeekdayName(weekday, length).toLowerCase());
   const isConsecutive = WEEKDAYS_FROM_MONDAY.join().includes(orderedWeekdays.join());
   return isConsecutive && names.length > 2
-    ? t('prices:weekdayRange', { first: names[0], last: names.at(-1) })
+    ? t('prices:weekdayRange', { first: names[0] ?? '', last: names.at(-1) ?? '' })
     : joinWords(names);
 }
 
