@@ -3,12 +3,14 @@ import type {
   Booking,
   BookingDetail,
   Court,
+  CreateBookingRequest,
   Customer,
   Facility,
   FacilityConfig,
   Me,
   Notification,
 } from '@/api/types';
+import type { BookingSubmission } from '@/sync';
 
 /** Wednesday 13/01/2027, 07:00 in São Paulo. */
 export const NOW = '2027-01-13T10:00:00.000Z';
@@ -155,5 +157,27 @@ export function buildMe(overrides: Partial<Me> = {}): Me {
     notificationSettings: { newBooking: true, cancellation: true, reminder: true },
     pushAvailable: false,
     ...overrides,
+  };
+}
+
+/** A new booking for today at `hour` (local time), lasting one hour. */
+export function buildSubmission(
+  hour = 19,
+  overrides: Partial<CreateBookingRequest> = {},
+): BookingSubmission {
+  const toInstant = (localHour: number) =>
+    new Date(Date.parse(`${TODAY}T00:00:00-03:00`) + localHour * 3_600_000).toISOString();
+  return {
+    booking: {
+      id: `booking-at-${hour}`,
+      courtId: 'court-1',
+      customerId: 'customer-1',
+      sport: 'beach_tennis',
+      startsAt: toInstant(hour),
+      endsAt: toInstant(hour + 1),
+      ...overrides,
+    },
+    businessDate: TODAY,
+    priceCents: 10_000,
   };
 }
