@@ -10,7 +10,7 @@ import type {
   SyncResponse,
 } from '@/api/types';
 import { getBusinessDate } from '@/utils/openingHours';
-import { addDays, toEpochMs, toLocalDate } from '@/utils/time';
+import { toEpochMs, toLocalDate } from '@/utils/time';
 
 import { buildBooking, buildCustomer } from './builders';
 import { createProblem, type FakeServer } from './fakeServer';
@@ -108,8 +108,7 @@ export class FakeBackend {
       ),
       blocks: this.listRows('block').filter(
         ({ startsAt, endsAt }) =>
-          toLocalDate(startsAt, timezone) <= addDays(to, 1) &&
-          from <= toLocalDate(endsAt, timezone),
+          toLocalDate(startsAt, timezone) <= to && from <= toLocalDate(endsAt, timezone),
       ),
     };
   }

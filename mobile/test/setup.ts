@@ -2,10 +2,19 @@ import 'react-native-gesture-handler/jestSetup';
 
 import '@/i18n';
 
+import { notifyManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 
+// TanStack Query notifies components from a timer, outside any `act` of the test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

@@ -1,9 +1,7 @@
-import type { ErrorCode, Problem } from './types';
+import type { ErrorCode, FieldError, Problem } from './types';
 
 /** The server's codes, and those of failures that happen on the device. */
 export type ApiErrorCode = ErrorCode | 'offline' | 'unreachable' | 'booking_being_sent';
-
-export type FieldError = NonNullable<Problem['errors']>[number];
 
 interface ApiErrorDetails {
   /** The method and the path template, such as `GET /bookings/{id}`. */

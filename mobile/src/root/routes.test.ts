@@ -24,7 +24,10 @@ it.each([
   ['invited', buildMe({ membership: null, invitations: [{ id: '1', facilityName: 'Arena' }] })],
   [
     'deletionPending',
-    buildMe({ membership: null, deletionRequest: { facilityName: 'Arena', purgeAt: '2027-01-20' } }),
+    buildMe({
+      membership: null,
+      deletionRequest: { facilityName: 'Arena', purgeAt: '2027-01-20' },
+    }),
   ],
   ['unavailable', null],
 ])('derives the %s stage from the account', (stage, me) => {

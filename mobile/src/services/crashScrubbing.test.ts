@@ -11,7 +11,10 @@ it.each([
     'Cannot open https://wa.me/5511987654321?text=Oi%20Marina',
     'Cannot open https://wa.me/[removed][removed]',
   ],
-  ['Invalid token eyJhbGciOiJIUzI1NiIsInR5cCI6IkpXVCJ9.eyJzdWIiOiIxIn0.c2ln', 'Invalid token [removed]'],
+  [
+    'Invalid token eyJhbGciOiJIUzI1NiIsInR5cCI6IkpXVCJ9.eyJzdWIiOiIxIn0.c2ln',
+    'Invalid token [removed]',
+  ],
 ])('scrubs %p', (text, expected) => {
   expect(scrubText(text)).toBe(expected);
 });

@@ -132,7 +132,9 @@ describe('losing access', () => {
 
   it('returns to sign-in when the refresh token is refused, and keeps the data', async () => {
     const app = await startWithQueuedBooking();
-    app.server.on('POST /auth/refresh', () => Promise.reject(createProblem(401, 'unauthenticated')));
+    app.server.on('POST /auth/refresh', () =>
+      Promise.reject(createProblem(401, 'unauthenticated')),
+    );
 
     const restartedApp = await restartApp(app);
 

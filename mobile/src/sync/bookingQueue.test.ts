@@ -73,7 +73,9 @@ describe('online', () => {
 
   it('fails without sending when the queue cannot be written to disk', async () => {
     const app = await startApp();
-    jest.spyOn(app.services.keyValueStore, 'multiSet').mockRejectedValueOnce(new Error('Disk full'));
+    jest
+      .spyOn(app.services.keyValueStore, 'multiSet')
+      .mockRejectedValueOnce(new Error('Disk full'));
 
     const submission = getQueueApi(app).submitBooking(buildSubmission(19));
 

@@ -33,7 +33,9 @@ it.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10])(
     function delayResponse<Body>(body: Body) {
       if (isNetworkHealthy) return Promise.resolve(body);
       return new Promise<Body>((resolve, reject) => {
-        pendingResponses.push(() => (random(8) === 0 ? reject(new NetworkFailure()) : resolve(body)));
+        pendingResponses.push(() =>
+          random(8) === 0 ? reject(new NetworkFailure()) : resolve(body),
+        );
       });
     }
 
@@ -50,7 +52,8 @@ it.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10])(
         .catch(() => undefined);
     }
 
-    const deliverResponse = () => pendingResponses.splice(random(pendingResponses.length), 1)[0]?.();
+    const deliverResponse = () =>
+      pendingResponses.splice(random(pendingResponses.length), 1)[0]?.();
     const actions = [
       writeBooking,
       writeFromThisDevice,

@@ -33,18 +33,21 @@ it('saves one booking when the app is killed while it is queued', async () => {
 it.each([
   ['before', false],
   ['after', true],
-])('saves one booking when the app is killed mid-request, %s the commit', async (_name, isStored) => {
-  const app = await startApp();
-  app.server.on('POST /bookings', ({ body }) => {
-    if (isStored) app.backend.createBooking(body);
-    return new Promise(() => undefined);
-  });
-  void submitBooking(app);
-  await flushPromises();
-  restoreBookingRoute(app);
+])(
+  'saves one booking when the app is killed mid-request, %s the commit',
+  async (_name, isStored) => {
+    const app = await startApp();
+    app.server.on('POST /bookings', ({ body }) => {
+      if (isStored) app.backend.createBooking(body);
+      return new Promise(() => undefined);
+    });
+    void submitBooking(app);
+    await flushPromises();
+    restoreBookingRoute(app);
 
-  expectOneSavedBooking(await restartApp(app));
-});
+    expectOneSavedBooking(await restartApp(app));
+  },
+);
 
 it('saves one booking when the response is lost after the commit', async () => {
   const app = await startApp();

@@ -2,7 +2,7 @@ import { notifyManager, type QueryClient, type QueryKey } from '@tanstack/react-
 
 import type { Block, Booking, FacilityConfig, Schedule, SyncResponse } from '@/api/types';
 import type { Unsubscribe } from '@/services/types';
-import type { LocalDate } from '@/utils/time';
+import { addDays, type LocalDate } from '@/utils/time';
 
 import { applyChanges, type CacheChanges, type CacheState, type DaySchedule } from './cacheState';
 import { localKeys } from './queryClient';
@@ -86,7 +86,10 @@ export class FacilityCache {
     if (!state) return;
     const emptyDays = Object.fromEntries(dates.map((date) => [date, { bookings: [], blocks: [] }]));
     const days = { ...state.days, ...emptyDays };
-    this.commitResponse(applyChanges({ ...state, days }, { bookings, blocks }), requestCheckpoint);
+    // The response stops at the last date's closing time, which the owner can later extend.
+    const followingBlocks = dates.flatMap((date) => state.days[addDays(date, 1)]?.blocks ?? []);
+    const changes = { bookings, blocks: [...followingBlocks, ...blocks] };
+    this.commitResponse(applyChanges({ ...state, days }, changes), requestCheckpoint);
   }
 
   /** Returns the cache with only the days in `dates`, or null before the first sync. */

@@ -120,7 +120,9 @@ describe('useWrite', () => {
     const app = await startApp({ isOffline: true });
     const { result } = await renderAppHook(app, useCreateBlock);
 
-    await act(() => expect(result.current.mutateAsync()).rejects.toMatchObject({ code: 'offline' }));
+    await act(() =>
+      expect(result.current.mutateAsync()).rejects.toMatchObject({ code: 'offline' }),
+    );
 
     expect(app.server.getRequests('POST /blocks')).toEqual([]);
   });

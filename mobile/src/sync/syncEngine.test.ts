@@ -165,6 +165,14 @@ describe('cache', () => {
     expect(getDay(app, '2027-02-17')).toBeDefined();
   });
 
+  it("files Monday's early block under the Sunday of a week that loads later", async () => {
+    const block = buildBlock({ startsAt: '2027-01-11T03:00:00Z', endsAt: '2027-01-11T04:00:00Z' });
+
+    const app = await startApp({ blocks: [block] });
+
+    expect(getDay(app, '2027-01-10')?.blocks).toEqual([block]);
+  });
+
   it('does not create a day from a change alone', async () => {
     const app = await startApp();
     app.backend.putRow('booking', buildBooking({ businessDate: '2027-06-01' }));
@@ -195,7 +203,9 @@ describe('cache', () => {
       await delay.promise;
       return schedule;
     });
-    void app.runtime.queryClient.fetchQuery(app.runtime.syncEngine.scheduleLoader.getWeekQuery(date));
+    void app.runtime.queryClient.fetchQuery(
+      app.runtime.syncEngine.scheduleLoader.getWeekQuery(date),
+    );
     await flushPromises();
     app.backend.deleteRow('booking', 'booking-1');
     await syncApp(app);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, useApi } from '@/api';
-import type { Facility, NotificationSettings } from '@/api/types';
+import type { NotificationSettings } from '@/api/types';
 import {
   Banner,
   Card,
@@ -75,8 +75,7 @@ function LeadTimeSection(): ReactElement {
   const showToast = useToast();
   const save = useWrite({
     scope: { id: 'reminderMinutes' },
-    mutationFn: (reminderMinutes: number): Promise<Facility> =>
-      api.patch('/facility', { body: { reminderMinutes } }),
+    mutationFn: (reminderMinutes: number) => api.patch('/facility', { body: { reminderMinutes } }),
     getChanges: (facility) => ({ facility }),
     onSuccess: ({ reminderMinutes }) =>
       showToast({ message: t('leadTimeSaved', { duration: formatDuration(reminderMinutes) }) }),

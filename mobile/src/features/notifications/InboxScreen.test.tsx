@@ -47,7 +47,11 @@ it('opens the booking of a tapped alert and marks the alert as read', async () =
 });
 
 it('opens the calendar for an alert about several bookings', async () => {
-  const notification = buildNotification({ type: 'cancellation', bookingId: null, bookingCount: 20 });
+  const notification = buildNotification({
+    type: 'cancellation',
+    bookingId: null,
+    bookingCount: 20,
+  });
   await renderScreen(<InboxScreen />, { notifications: [{ ...notification, read: true }] });
 
   await userEvent.press(screen.getByRole('button', { name: /20 reservas canceladas/ }));

@@ -8,7 +8,7 @@ import { useWrite } from '@/sync';
 export function useMarkRead(): UseMutationResult<Notification, Error, string> {
   const api = useApi();
   return useWrite({
-    mutationFn: (id: string): Promise<Notification> =>
+    mutationFn: (id: string) =>
       api.patch('/notifications/{id}', { path: { id }, body: { read: true } }),
     getChanges: (notification) => ({ notifications: [notification] }),
   });

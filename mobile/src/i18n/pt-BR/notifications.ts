@@ -47,7 +47,7 @@ export default {
     leadTimeTitle: 'Antecedência do lembrete',
     leadTimeOwnerHint: 'Vale para toda a equipe.',
     leadTimeManagerHint:
-      'O lembrete chega {{duration}} antes do jogo. Só o dono da arena muda isso.',
+      'O lembrete chega {{duration}} antes do jogo. Só o responsável pelo espaço muda isso.',
     leadTimeSaved: 'Lembrete {{duration}} antes do jogo',
     localOnly:
       'Com o app fechado, este celular recebe apenas os lembretes, conforme a última vez em que a agenda foi aberta.',

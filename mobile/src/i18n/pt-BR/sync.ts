@@ -7,7 +7,7 @@ export default {
   queuedCount_other: '{{count}} reservas na fila',
   unavailable: {
     screenTitle: 'Quadrário',
-    title: 'Não foi possível abrir sua arena',
+    title: 'Não foi possível abrir seu espaço',
     message: 'Seus dados estão seguros. Tente de novo em instantes.',
     offlineMessage: 'O primeiro acesso neste celular precisa de internet.',
   },
