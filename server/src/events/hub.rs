@@ -79,3 +79,38 @@ impl EventHub {
 fn lock<T>(mutex: &Mutex<T>) -> MutexGuard<'_, T> {
     mutex.lock().expect("no holder of this lock panics")
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn build_change(revision: i64) -> Change {
+        Change {
+            facility_id: Uuid::nil(),
+            revision,
+            config_revision: 0,
+        }
+    }
+
+    #[test]
+    fn slow_subscriber_has_no_backlog() {
+        let hub = EventHub::default();
+        let mut subscriber = hub.subscribe(Uuid::nil(), 1).unwrap();
+
+        (1..=1000).for_each(|revision| hub.publish_change(build_change(revision)));
+
+        assert_eq!(subscriber.borrow_and_update().unwrap().revision, 1000);
+        assert!(!subscriber.has_changed().unwrap());
+    }
+
+    #[test]
+    fn late_announcement_does_not_replace_a_newer_one() {
+        let hub = EventHub::default();
+        let subscriber = hub.subscribe(Uuid::nil(), 1).unwrap();
+
+        hub.publish_change(build_change(2));
+        hub.publish_change(build_change(1));
+
+        assert_eq!(subscriber.borrow().unwrap().revision, 2);
+    }
+}

@@ -5,5 +5,6 @@ mod model;
 mod repository;
 mod routes;
 
-pub use repository::add_owner;
+pub use model::StaffMember;
+pub use repository::{add_owner, list_memberships};
 pub use routes::configure;

@@ -3,6 +3,7 @@ use std::net::TcpListener;
 use std::sync::Arc;
 
 use envconfig::Envconfig;
+use quadrario_server::clock::{Clock, SystemClock};
 use quadrario_server::settings::Settings;
 use quadrario_server::state::AppState;
 use quadrario_server::{application, database, jobs};
@@ -56,6 +57,13 @@ impl TestApp {
         database::migrate(&app.state.settings.database)
             .await
             .unwrap();
+        app
+    }
+
+    /// For sharing the database and the tokens with a `ServerProcess`.
+    pub async fn spawn_at_system_time() -> Self {
+        let app = Self::spawn().await;
+        app.clock.set(SystemClock.now());
         app
     }
 
@@ -159,6 +167,13 @@ impl TestApp {
 
     pub async fn run_jobs(&self) {
         jobs::run_all_once(&self.state).await.unwrap();
+    }
+
+    pub async fn count_rows(&self, table: &str) -> i64 {
+        sqlx::query_scalar(AssertSqlSafe(format!("SELECT count(*) FROM {table}")))
+            .fetch_one(&self.state.pool)
+            .await
+            .unwrap()
     }
 
     /// Returns the name of every table in which any column of any row contains `text`.

@@ -82,6 +82,15 @@ pub struct TestUser {
     pub client: TestClient,
 }
 
+impl TestUser {
+    /// The same user on the instance that `instance_client` talks to.
+    pub fn connect_to(&self, instance_client: &TestClient) -> Self {
+        let mut user = self.clone();
+        user.client.base_url = instance_client.base_url.clone();
+        user
+    }
+}
+
 impl Deref for TestUser {
     type Target = TestClient;
 

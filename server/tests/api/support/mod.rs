@@ -4,7 +4,10 @@
 mod app;
 mod client;
 mod database;
+mod event_stream;
 mod fakes;
+pub mod loopback;
+mod process;
 
 use std::time::Duration;
 
@@ -12,6 +15,8 @@ pub use app::TestApp;
 use chrono::{DateTime, Utc};
 pub use client::{TestClient, TestResponse, TestUser};
 pub use database::TestDatabase;
+pub use event_stream::EventStream;
+pub use process::{ServerProcess, build_server_command};
 use tokio::time::{interval, timeout};
 
 /// Only turns a hang into a failure. No test measures time.
