@@ -7,7 +7,7 @@ use serde_json::json;
 
 use crate::builders::{TestFacility, spawn_facility};
 use crate::support::loopback::SmtpServer;
-use crate::support::{ServerProcess, TestApp, TestResponse, build_server_command};
+use crate::support::{ServerProcess, TestApp, TestDatabase, TestResponse, build_server_command};
 
 const EMAIL: &str = "ana@example.com";
 
@@ -61,6 +61,21 @@ async fn invalid_variable_is_named() {
         let output = build_server_command(&app).env(variable, value).output();
         assert_exit_names_variable(output.unwrap(), variable);
     }
+}
+
+#[actix_web::test]
+async fn empty_database_is_migrated_at_start() {
+    let app = TestApp::spawn().await;
+    let empty_database = TestDatabase::create_empty().await;
+
+    let server = ServerProcess::spawn(&app, &[("DATABASE_URL", empty_database.url.as_str())]).await;
+
+    let request = json!({ "email": EMAIL, "code": "000000" });
+    server
+        .client
+        .post("/auth/verify", request)
+        .await
+        .expect_problem(401, "invalid_code");
 }
 
 #[actix_web::test]

@@ -6,7 +6,7 @@ use envconfig::Envconfig;
 use quadrario_server::clock::{Clock, SystemClock};
 use quadrario_server::settings::Settings;
 use quadrario_server::state::AppState;
-use quadrario_server::{application, database, jobs};
+use quadrario_server::{application, jobs};
 use serde_json::{Value, json};
 use sqlx::AssertSqlSafe;
 use tracing_subscriber::filter::LevelFilter;
@@ -49,15 +49,11 @@ impl TestApp {
             .with_max_level(LevelFilter::ERROR)
             .with_test_writer()
             .try_init();
-        let app = Self::start(
-            Arc::new(TestDatabase::create().await),
+        Self::start(
+            Arc::new(TestDatabase::create_migrated().await),
             Arc::new(FakeClock::new(instant(START_INSTANT))),
             variables,
-        );
-        database::migrate(&app.state.settings.database)
-            .await
-            .unwrap();
-        app
+        )
     }
 
     /// For sharing the database and the tokens with a `ServerProcess`.
