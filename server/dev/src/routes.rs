@@ -10,12 +10,11 @@ use quadrario_server::state::AppState;
 use serde::Deserialize;
 use serde_json::{Value, json};
 
+use crate::demo::{MANAGER_EMAIL, OWNER_EMAIL};
 use crate::stand_ins::{PushMessage, StandIns};
 
-const DEMO_ACCOUNTS: [(&str, &str); 2] = [
-    ("Dona da arena", "dona@example.com"),
-    ("Gerente", "gerente@example.com"),
-];
+const DEMO_ACCOUNTS: [(&str, &str); 2] =
+    [("Dona da arena", OWNER_EMAIL), ("Gerente", MANAGER_EMAIL)];
 
 pub fn configure(config: &mut ServiceConfig) {
     config

@@ -1,3 +1,8 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! The data that the app turns into workbooks: a facility's, and one customer's.
 
-pub fn configure(_config: &mut ServiceConfig) {}
+mod model;
+mod parts;
+mod repository;
+mod routes;
+
+pub use routes::configure;

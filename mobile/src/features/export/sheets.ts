@@ -131,6 +131,7 @@ function defineSeriesSheet(allSeries: FacilityExport['series'], cells: FacilityC
     intervalWeeks: (series) => toNumberCell(series.intervalWeeks),
     seriesPrice: (series) => toMoneyCell(series.priceCents),
     endDate: (series) => toDateCell(series.endDate),
+    note: (series) => toTextCell(series.note),
     endedAt: (series) => cells.toLocalTime(series.endedAt),
   });
 }

@@ -22,7 +22,7 @@ export function RevenueCard({ report }: { report: Report }): ReactElement {
 
   return (
     <HeroCard pattern={false}>
-      <Column gap="xxs">
+      <Column gap="xxs" role="group" aria-label={t('revenue.title')}>
         <Touchable
           aria-label={t('revenue.explain')}
           onPress={explanationSheet.open}

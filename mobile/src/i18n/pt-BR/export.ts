@@ -108,7 +108,7 @@ export default {
     receivedAt: 'Recebido em',
     refundedAt: 'Devolvido em',
     role: 'Função',
-    seriesPrice: 'Valor combinado por jogo',
+    seriesPrice: 'Valor por jogo',
     slotMinutes: 'Duração do horário (min)',
     sport: 'Esporte',
     sports: 'Esportes',

@@ -227,8 +227,9 @@ fn build_comparison(
 ) -> Value {
     let calendar_date = now.with_timezone(&history.timezone).date_naive();
     let yesterday = calendar_date - Days::new(1);
-    let is_yesterday_open = history
-        .find_hours(yesterday)
+    // "Today" follows the latest hours, also when the test has moved the clock back.
+    let (_, latest_hours) = history.hours_changes.last().unwrap();
+    let is_yesterday_open = latest_hours[yesterday.weekday().num_days_from_sunday() as usize]
         .is_some_and(|(_, close)| now < history.to_instant(yesterday, close));
     let today = if is_yesterday_open {
         yesterday

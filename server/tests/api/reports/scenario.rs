@@ -16,6 +16,8 @@ pub const DAY_COUNT: u64 = 18;
 const ACTION_MINUTE: i64 = 7 * 60;
 const BOOKING_ATTEMPTS_PER_DAY: usize = 7;
 const SPORTS: [&str; 2] = ["tennis", "padel"];
+const CANCELLATION_SOURCES: [&str; 2] = ["customer", "facility"];
+const DEPOSIT_OUTCOMES: [&str; 2] = ["refunded", "kept"];
 const TIMEZONES: [Tz; 4] = [
     America::Sao_Paulo,
     America::Manaus,
@@ -244,8 +246,8 @@ impl Scenario {
             _ => json!({
                 "status": "cancelled",
                 "cancelReason": "Imprevisto",
-                "cancellationSource": ["customer", "facility"].choose(&mut self.random),
-                "depositOutcome": ["refunded", "kept"].choose(&mut self.random),
+                "cancellationSource": CANCELLATION_SOURCES.choose(&mut self.random),
+                "depositOutcome": DEPOSIT_OUTCOMES.choose(&mut self.random),
             }),
         };
         if change["depositOutcome"] == "refunded" {
