@@ -128,7 +128,9 @@ test('empty, loading, error and offline states', async ({
   await page.route(tasksUrl, () => {});
   await openTasks(page, 'Confirmar');
   await captureScreen(page, 'tasks-loading');
-  await page.route(tasksUrl, (route) => route.fulfill({ status: 500 }));
+  await page.route(tasksUrl, (route) =>
+    route.fulfill({ status: 500, json: { status: 500, code: 'internal_error' } }),
+  );
   await page.reload();
   await captureWithText(page, 'Não deu para carregar', 'tasks-error');
   await page.unrouteAll({ behavior: 'ignoreErrors' });

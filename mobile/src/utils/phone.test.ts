@@ -50,6 +50,10 @@ describe('maskPhone', () => {
 });
 
 describe('formatPhoneInput', () => {
+  it('shows no area code for a number that lacks one', () => {
+    expect(formatPhoneInput('(98) 7654-321')).toBe('98765-4321');
+  });
+
   it('shows a valid number without its prefix and with the ninth digit', () => {
     expect(formatPhoneInput('+55 31 8765-4321')).toBe('(31) 98765-4321');
   });

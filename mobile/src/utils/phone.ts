@@ -87,8 +87,12 @@ export function maskPhone(text: string): string {
 
 /** Returns the display form of `text` when it is a valid number, and its masked form otherwise. */
 export function formatPhoneInput(text: string): string {
-  const { phone } = normalizePhone(text);
-  return phone === null ? maskPhone(text) : formatPhone(phone);
+  const { phone, error } = normalizePhone(text);
+  if (phone !== null) return formatPhone(phone);
+  // The mask would present the first two digits as the area code that is missing.
+  return error === 'missing_area_code'
+    ? stripPunctuation(text).replace(/\d{4}$/, '-$&')
+    : maskPhone(text);
 }
 
 /** Of a contact's `phones`, prefers a mobile number, which WhatsApp needs, then any valid one. */

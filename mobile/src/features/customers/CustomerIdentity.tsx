@@ -46,7 +46,7 @@ export function CustomerIdentity({
           )}
         </Row>
         {subtitle !== undefined && (
-          <Text variant="secondary" tabular numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={2}>
             {subtitle}
           </Text>
         )}

@@ -43,7 +43,7 @@ function ContactCard({ customer }: { customer: Customer }): ReactElement {
           <Text variant="heading" role="heading">
             {name}
           </Text>
-          <Text color="textSecondary" tabular selectable>
+          <Text color="textSecondary" selectable>
             {formatPhone(phone)}
           </Text>
         </Column>

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, Column, Icon, Row, Text } from '@/components';
+import { colors } from '@/constants/theme';
 import { BookingActionButton } from '@/features/bookings/BookingActionButton';
 import { isActiveBooking } from '@/features/bookings/bookingRules';
 import type { LoadedBooking } from '@/features/bookings/useBooking';
@@ -31,7 +33,11 @@ export function BookingPayments({ booking, actions }: BookingPaymentsProps): Rea
     <>
       <Row justify="space-between" wrap>
         <Column gap="none">
-          <Text variant="heading" tabular>
+          <Text
+            variant="heading"
+            tabular
+            style={isCancelled && booking.paidCents === 0 && styles.waived}
+          >
             {formatMoney(amountCents)}
           </Text>
           <Text variant="secondary">{caption}</Text>
@@ -75,3 +81,7 @@ export function BookingPayments({ booking, actions }: BookingPaymentsProps): Rea
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  waived: { color: colors.textSecondary, textDecorationLine: 'line-through' },
+});

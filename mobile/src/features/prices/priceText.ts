@@ -12,6 +12,14 @@ function joinWords(words: readonly string[]): string {
   return t('prices:listPair', { head: words.slice(0, -1).join(', '), last: words.at(-1) ?? '' });
 }
 
+/** Writes a shared prefix once: `['Areia 1', 'Areia 2']` → `'Areia 1 e 2'`. */
+function joinCourtNames(names: readonly string[]): string {
+  const prefix = /^(.+ )\d+$/.exec(names[0] ?? '')?.[1];
+  return prefix && names.every((name) => name.startsWith(prefix))
+    ? prefix + joinWords(names.map((name) => name.slice(prefix.length)))
+    : joinWords(names);
+}
+
 /** `'todos os dias'`, `'seg a sex'`, `'sáb e dom'` or `'domingo'` */
 export function formatWeekdays(weekdays: readonly number[]): string {
   const orderedWeekdays = WEEKDAYS_FROM_MONDAY.filter((weekday) => weekdays.includes(weekday));
@@ -37,11 +45,11 @@ export function coversActiveCourts(courtIds: readonly string[], courts: readonly
   return listActiveCourts(courts).every(({ id }) => courtIds.includes(id));
 }
 
-/** `'Areia 1 e Areia 2 · domingo, 08:00–12:00'` */
+/** `'Areia 1 e 2 · domingo, 08:00–12:00'` */
 export function describeGap(gap: PriceGap, courts: readonly Court[]): string {
   const courtNames = coversActiveCourts(gap.courtIds, courts)
     ? t('prices:allCourts')
-    : joinWords(courts.filter(({ id }) => gap.courtIds.includes(id)).map(({ name }) => name));
+    : joinCourtNames(courts.filter(({ id }) => gap.courtIds.includes(id)).map(({ name }) => name));
   return [
     courtNames,
     ...(gap.sport === null ? [] : [getSportLabel(gap.sport)]),

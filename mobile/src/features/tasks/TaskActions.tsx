@@ -11,21 +11,20 @@ import { getBalanceCents } from '@/features/payments/balance';
 import { usePaymentMethod } from '@/features/payments/usePaymentMethod';
 
 import type { TaskType } from './taskRows';
-import { useRemoveTasks } from './useTasks';
 
 interface TaskActionsProps {
   type: TaskType;
   booking: Booking;
+  onDone: (booking: Booking) => void;
   /** Absent when the customer was deleted. */
   onMessage?: () => void;
 }
 
-export function TaskActions({ type, booking, onMessage }: TaskActionsProps): ReactElement {
+export function TaskActions({ type, booking, onDone, onMessage }: TaskActionsProps): ReactElement {
   const { t } = useTranslation(['tasks', 'bookings']);
   const [paymentMethod] = usePaymentMethod();
   const openBooking = useOpenBooking();
-  const removeTasks = useRemoveTasks(type);
-  const actions = useBookingActions(booking, paymentMethod, () => removeTasks([booking.id]));
+  const actions = useBookingActions(booking, paymentMethod, () => onDone(booking));
   const neutral = { size: 'small', variant: 'neutral', style: styles.button } as const;
   const tinted = { ...neutral, variant: 'tinted' } as const;
   const primary = { size: 'small', style: styles.primaryButton, actions } as const;

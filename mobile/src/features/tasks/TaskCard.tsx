@@ -39,10 +39,11 @@ function TaskAmount({ booking }: { booking: Booking }): ReactElement {
 interface TaskCardProps {
   type: TaskType;
   booking: Booking;
+  onDone: (booking: Booking) => void;
   onMessage: (booking: Booking) => void;
 }
 
-export function TaskCard({ type, booking, onMessage }: TaskCardProps): ReactElement {
+export function TaskCard({ type, booking, onDone, onMessage }: TaskCardProps): ReactElement {
   const { timezone } = useFacilityConfig().facility;
   const customer = useCustomer(booking.customerId);
   const courtName = useCourtName()(booking.courtId);
@@ -62,6 +63,7 @@ export function TaskCard({ type, booking, onMessage }: TaskCardProps): ReactElem
       <TaskActions
         type={type}
         booking={booking}
+        onDone={onDone}
         onMessage={customer && (() => onMessage(booking))}
       />
     </Card>

@@ -17,7 +17,8 @@ import { formatRelativeDate } from '@/utils/time';
 import { TaskCard } from './TaskCard';
 import { buildTaskRows, type TaskRow, type TaskType } from './taskRows';
 import { useCompleteDay } from './useCompleteDay';
-import type { TaskQuery } from './useTasks';
+import { useTapLock } from './useTapLock';
+import { type TaskQuery, useRemoveTasks } from './useTasks';
 
 export function TaskList({ type, query }: { type: TaskType; query: TaskQuery }): ReactElement {
   const { t } = useTranslation('tasks');
@@ -25,9 +26,16 @@ export function TaskList({ type, query }: { type: TaskType; query: TaskQuery }):
   const customersById = useCustomersById();
   const completeDay = useCompleteDay(query);
   const refreshControl = useRefreshControl(query.refetch);
+  const removeTasks = useRemoveTasks(type);
+  const { isLocked, lockTaps } = useTapLock();
   const messageSheet = useDisclosure();
   const [messageBooking, setMessageBooking] = useState<Booking>();
   const messageCustomer = messageBooking && customersById.get(messageBooking.customerId);
+
+  function finishTask({ id }: Booking): void {
+    lockTaps();
+    removeTasks([id]);
+  }
 
   function openMessage(booking: Booking): void {
     setMessageBooking(booking);
@@ -36,7 +44,9 @@ export function TaskList({ type, query }: { type: TaskType; query: TaskQuery }):
 
   function renderRow(row: TaskRow): ReactElement {
     if (row.type === 'booking') {
-      return <TaskCard type={type} booking={row.booking} onMessage={openMessage} />;
+      return (
+        <TaskCard type={type} booking={row.booking} onDone={finishTask} onMessage={openMessage} />
+      );
     }
     const completeAll = { label: t('completeAll.action'), onPress: () => completeDay(row.date) };
     return (
@@ -50,7 +60,7 @@ export function TaskList({ type, query }: { type: TaskType; query: TaskQuery }):
   }
 
   return (
-    <>
+    <View style={[styles.container, isLocked && styles.locked]}>
       <FlashList
         {...refreshControl}
         data={buildTaskRows(listPagedBookings(query.data))}
@@ -84,11 +94,13 @@ export function TaskList({ type, query }: { type: TaskType; query: TaskQuery }):
           customer={messageCustomer}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
+  locked: { pointerEvents: 'none' },
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   dayHeading: { paddingBottom: spacing.sm },
 });

@@ -1,7 +1,7 @@
 export default {
   title: 'Clientes',
   removedName: 'Cliente removido',
-  warning: '2 ou mais faltas ou cancelamentos tardios em 90 dias',
+  warning: '2+ faltas ou cancelamentos tardios em 90 dias',
   call: 'Ligar para {{name}}',
   openWhatsApp: 'Conversar com {{name}} no WhatsApp',
   list: {
@@ -30,7 +30,7 @@ export default {
     cancellations: 'Cancelamentos',
     noShows: 'Faltas',
     balanceTitle: '{{amount}} a receber',
-    balanceMessage: 'De jogos concluídos que ainda não foram pagos.',
+    balanceMessage: 'De jogos já concluídos.',
     collect: 'Cobrar',
     about: 'Sobre o cliente',
     lastVisit: 'Última visita',
@@ -72,7 +72,7 @@ export default {
     phone: {
       required: 'Digite o telefone com DDD.',
       invalid_phone: 'Confira o telefone. Exemplo: (11) 98765-4321',
-      missing_area_code: 'Falta o DDD. Exemplo: (11) 98765-4321',
+      missing_area_code: 'Falta o DDD ou algum dígito. Exemplo: (11) 98765-4321',
       invalid_area_code: 'Esse DDD não existe. Confira os dois primeiros números.',
     },
   },
