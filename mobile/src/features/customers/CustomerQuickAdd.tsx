@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -17,12 +17,15 @@ interface CustomerQuickAddProps {
   /** Receives the phone in E.164. The caller saves the customer, together with the booking. */
   onAdd: (customer: { name: string; phone: string }) => void;
   onSelectExisting: (customer: Customer) => void;
+  /** Lets the enclosing screen ask before discarding a half-typed customer. */
+  onDirtyChange?: (isDirty: boolean) => void;
 }
 
 export function CustomerQuickAdd({
   query,
   onAdd,
   onSelectExisting,
+  onDirtyChange,
 }: CustomerQuickAddProps): ReactElement {
   const { t } = useTranslation('customers');
   const form = useForm({
@@ -30,11 +33,19 @@ export function CustomerQuickAdd({
     defaultValues: toContactValues(query),
   });
   const phoneText = useWatch({ control: form.control, name: 'phone' });
+  const { isDirty } = form.formState;
+
+  useEffect(() => {
+    onDirtyChange?.(isDirty);
+    return () => onDirtyChange?.(false);
+  }, [isDirty, onDirtyChange]);
 
   return (
     <FormProvider {...form}>
       <Card>
-        <ContactPickerButton onPick={({ name, phone }) => form.reset({ name, phone })} />
+        <ContactPickerButton
+          onPick={({ name, phone }) => form.reset({ name, phone }, { keepDefaultValues: true })}
+        />
         <ContactFields />
         <SamePhoneNotice
           phoneText={phoneText}
