@@ -40,6 +40,7 @@ const test = base.extend<{
   createDatabase: () => Promise<string>;
   runScript: (script: string, databaseUrl: string) => Promise<string>;
 }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
   createDatabase: async ({}, provide) => {
     const names: string[] = [];
     await provide(async () => {
@@ -53,6 +54,7 @@ const test = base.extend<{
 
   databaseUrl: async ({ createDatabase }, provide) => provide(await createDatabase()),
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
   runScript: async ({}, provide, testInfo) => {
     const env = {
       RESTIC_REPOSITORY: testInfo.outputPath('repository'),
