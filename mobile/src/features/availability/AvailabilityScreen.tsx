@@ -17,11 +17,12 @@ import {
   useRefreshControl,
 } from '@/components';
 import { spacing } from '@/constants/theme';
+import { useSlotContext } from '@/features/booking-editor/useSlotContext';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { useMessaging } from '@/features/messages/useMessaging';
 import { useStaleDataNotice } from '@/features/messages/useStaleDataNotice';
 import { useNow } from '@/services';
-import { useDaySchedule, useFacilityConfig, useQueuedBookings, useSyncNow } from '@/sync';
+import { useDaySchedule, useFacilityConfig, useSyncNow } from '@/sync';
 import { getBusinessDate, getOpenInterval } from '@/utils/openingHours';
 import { addDays, isLocalDate, toIsoString } from '@/utils/time';
 
@@ -71,17 +72,13 @@ function AvailabilitySearch({
   });
   const { date, sport, durationMinutes, dayPart } = filters;
   const { schedule, status, retry } = useDaySchedule(date);
-  const queuedBookings = useQueuedBookings().filter((entry) => entry.status !== 'rejected');
+  const { allocations } = useSlotContext(date);
   const staleDataNotice = useStaleDataNotice();
   const { shareText } = useMessaging();
   const refreshControl = useRefreshControl(useSyncNow());
   const insets = useSafeAreaInsets();
 
-  const allocations = schedule && {
-    blocks: schedule.blocks,
-    bookings: [...schedule.bookings, ...queuedBookings.map((entry) => entry.booking)],
-  };
-  const daySlots = allocations ? findAvailability(config, { ...filters, allocations, now }) : [];
+  const daySlots = schedule ? findAvailability(config, { ...filters, allocations, now }) : [];
   const slots = daySlots.filter((slot) => dayPart === 'all' || slot.dayPart === dayPart);
 
   function changeFilters(changes: Partial<Filters>): void {

@@ -18,6 +18,7 @@ import {
   useDiscardGuard,
   useToast,
 } from '@/components';
+import { listActiveCourts } from '@/features/calendar/activeCourts';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { useNow } from '@/services';
 import { useFacilityConfig } from '@/sync';
@@ -39,7 +40,7 @@ export function NewClosureScreen(): ReactElement {
   const showToast = useToast();
   const createClosure = useCreateClosure();
   const [id] = useState(createId);
-  const activeCourts = courts.filter((court) => court.active);
+  const activeCourts = listActiveCourts(courts);
 
   const { control, formState, handleSubmit } = useForm<ClosureValues>({
     resolver: valibotResolver(closureSchema),

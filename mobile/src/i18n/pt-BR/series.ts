@@ -118,7 +118,7 @@ export default {
     amount: 'Valor por jogo',
     fromDate: 'A partir de',
     hint: 'Jogos que já têm pagamento ou foram alterados à parte mantêm o preço.',
-    submit: 'Reajustar',
+    submit: 'Aplicar o novo preço',
     done: 'Preço reajustado para {{amount}}',
   },
 } as const;
