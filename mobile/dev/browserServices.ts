@@ -11,6 +11,8 @@ import { devControls, openedNotifications } from './devControls';
 
 /** Set this item to `undetermined` or `denied` to see those states. */
 const PERMISSION_KEY = 'quadrario.dev.notificationPermission';
+/** Set this item to an alert target, as JSON, and reload to launch the app from a notification. */
+const LAUNCH_NOTIFICATION_KEY = 'quadrario.dev.launchNotification';
 
 const secretStore: SecretStore = {
   getSecret: async (key) => localStorage.getItem(key),
@@ -43,7 +45,12 @@ const systemNotifications: SystemNotifications = {
   async clearAll() {
     devControls.scheduledReminders = [];
   },
-  onOpen: openedNotifications.subscribe,
+  onOpen(listener) {
+    const launchNotification = localStorage.getItem(LAUNCH_NOTIFICATION_KEY);
+    localStorage.removeItem(LAUNCH_NOTIFICATION_KEY);
+    if (launchNotification) listener(JSON.parse(launchNotification));
+    return openedNotifications.subscribe(listener);
+  },
 };
 
 const fileSharer: FileSharer = {
