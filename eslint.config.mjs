@@ -35,8 +35,8 @@ export default defineConfig(
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
-      // Metro resolves images and fonts through require().
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf)$'] }],
+      // Metro resolves images and fonts through require(), which also defers loading xlsx.
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf)$', '^xlsx$'] }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },

@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   '@sentry',
   '@shopify/flash-list',
   '@gorhom',
+  'uuid',
 ];
 
 function createProject(platform) {

@@ -16,7 +16,12 @@ test('inbox and alert settings', async ({ context, owner, page, server, setTime,
   await owner.createBooking({ court, customer: ana, start: '19:00', end: '20:00' });
   await setTime(toInstant('17:00'));
   await manager.signIn();
-  const booking = await manager.createBooking({ court, customer: ana, start: '21:00', end: '22:00' });
+  const booking = await manager.createBooking({
+    court,
+    customer: ana,
+    start: '21:00',
+    end: '22:00',
+  });
   await manager.updateBooking(booking, { status: 'cancelled', cancelReason: 'Imprevisto' });
   await manager.createBooking({ court, customer: group, start: '20:00', end: '21:00' });
   await server.runJobs();

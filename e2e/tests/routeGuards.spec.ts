@@ -18,7 +18,12 @@ test("an owner's route redirects a manager to the calendar", async ({ owner, pag
   await expect(page).toHaveURL('/');
 });
 
-test('a device with no cache says when the first sync fails, and recovers by itself', async ({ context, owner, page, signIn }) => {
+test('a device with no cache says when the first sync fails, and recovers by itself', async ({
+  context,
+  owner,
+  page,
+  signIn,
+}) => {
   await owner.createFacility();
   await signIn(owner.email);
   await context.route('**/sync*', (route) => route.abort());

@@ -47,6 +47,11 @@ async function waitForStoredCache(page: Page) {
   await expect.poll(() => listStoredKeys(page)).toContain('quadrario.data.cache.0');
 }
 
+async function blockEventStream(page: Page) {
+  await page.route('**/events', (route) => route.abort());
+  await Promise.all([page.waitForResponse('**/sync*'), page.reload()]);
+}
+
 async function expectQueued(page: Page, customerName: string) {
   await expect(getBookingCell(page, customerName)).toHaveAccessibleName(/Aguardando envio/);
 }
@@ -65,7 +70,10 @@ test("one device's booking appears on another within 3 seconds, where that slot 
   signIn,
 }) => {
   const otherDevice = await openDevice();
-  await signIn(arena.manager.email, otherDevice);
+  await Promise.all([
+    otherDevice.waitForResponse('**/events', { timeout: RETRY_TIMEOUT_MS }),
+    signIn(arena.manager.email, otherDevice),
+  ]);
   await getFreeSlot(otherDevice, '20:00').click();
   await pickCustomer(otherDevice, 'Bruno Reis');
 
@@ -83,11 +91,10 @@ test("one device's booking appears on another within 3 seconds, where that slot 
 
 test('a device that missed the change loses the slot to the server and refreshes', async ({
   arena: { court, bruno },
-  context,
   owner,
   page,
 }) => {
-  await context.route('**/sync*', () => undefined, { times: 1 });
+  await blockEventStream(page);
   await getFreeSlot(page, '20:00').click();
   await pickCustomer(page, 'Ana Lima');
   await owner.createBooking({ court, customer: bruno, start: '20:00', end: '21:00' });
@@ -102,12 +109,10 @@ test('a device that missed the change loses the slot to the server and refreshes
 
 test('changes arrive by polling when the event stream is blocked', async ({
   arena: { court, ana },
-  context,
   owner,
   page,
 }) => {
-  await context.route('**/events', (route) => route.abort());
-  await Promise.all([page.waitForResponse('**/sync*'), page.reload()]);
+  await blockEventStream(page);
 
   await owner.createBooking({ court, customer: ana, start: '20:00', end: '21:00' });
 
@@ -128,7 +133,9 @@ test('an offline booking shows as queued, then syncs to both devices on reconnec
 
   await bookSlot(page, '20:00', 'Ana Lima');
   await expectQueued(page, 'Ana Lima');
-  await expect(page.getByText(/Sem conexão\. Atualizado às 07:0\d · 1 reserva na fila/)).toBeVisible();
+  await expect(
+    page.getByText(/Sem conexão\. Atualizado às 07:0\d · 1 reserva na fila/),
+  ).toBeVisible();
   await context.setOffline(false);
 
   await expectSaved(page, 'Ana Lima');
@@ -146,12 +153,13 @@ test('an offline booking whose slot was taken opens for rescheduling', async ({
   await context.setOffline(true);
   await bookSlot(page, '20:00', 'Ana Lima');
   await expectQueued(page, 'Ana Lima');
-  await context.route('**/sync*', (route) => route.abort());
   await owner.createBooking({ court, customer: bruno, start: '20:00', end: '21:00' });
-  await context.unroute('**/sync*');
 
   await context.setOffline(false);
-  await page.getByRole('button', { name: /^19:00/ }).first().click();
+  await page
+    .getByRole('button', { name: /^19:00/ })
+    .first()
+    .click();
   await saveBooking(page);
 
   await expectSaved(page, 'Ana Lima');
@@ -180,8 +188,7 @@ test('a queued booking survives a restart while the server is unreachable', asyn
 
 test('a booking whose response is lost is stored once', async ({ context, owner, page }) => {
   // Without the stream, only a repeated request or a poll can tell the app about the commit.
-  await context.route('**/events', (route) => route.abort());
-  await page.reload();
+  await blockEventStream(page);
   await context.route(
     '**/bookings',
     async (route) => {
@@ -206,9 +213,8 @@ test('a server that does not answer within the timeout leaves the booking queued
 
   await bookSlot(page, '20:00', 'Ana Lima');
 
-  await expect(page.getByText(/Servidor sem resposta.*1 reserva na fila/)).toBeVisible({
-    timeout: RETRY_TIMEOUT_MS,
-  });
+  await expectQueued(page, 'Ana Lima');
+  await expect(page.getByText(/Servidor sem resposta.*1 reserva na fila/)).toBeVisible();
 });
 
 test('a booking queued three days ago is recorded although its game has ended', async ({

@@ -27,7 +27,7 @@ const haptics: Haptics = {
 export const deviceServices: Omit<Services, 'apiUrl' | 'crashReporter'> = {
   appVersion: Constants.expoConfig?.version ?? '',
   clock: { now: () => new Date() },
-  http: { adapter: getAdapter('xhr'), fetchStream: fetch },
+  http: { adapter: getAdapter('xhr'), fetchStream: (url, options) => fetch(url, options) },
   network,
   foreground,
   secretStore,
