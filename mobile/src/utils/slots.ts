@@ -17,7 +17,7 @@ interface Allocation {
 }
 
 export interface DayAllocations {
-  bookings: readonly (Allocation & { status?: string })[];
+  bookings: readonly (Allocation & { status?: string | null })[];
   blocks: readonly Allocation[];
 }
 

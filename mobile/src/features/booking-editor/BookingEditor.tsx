@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Screen, useDisclosure } from '@/components';
+import { Button, Screen, useDiscardGuard, useDisclosure, useGoBack } from '@/components';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import type { QueuedBooking } from '@/sync';
 
@@ -29,7 +29,14 @@ export function BookingEditor({
 }: BookingEditorProps): ReactElement {
   const { t } = useTranslation('bookingEditor');
   const editor = useBookingForm(options);
-  const { save, isSaving, closeEditor, sheets } = useSaveBooking(options.bookingId, editor);
+  const [isQuickAddDirty, setIsQuickAddDirty] = useState(false);
+  const allowExit = useDiscardGuard(editor.form.formState.isDirty || isQuickAddDirty);
+  const goBack = useGoBack();
+  const closeEditor = (): void => {
+    allowExit();
+    goBack();
+  };
+  const { save, isSaving, sheets } = useSaveBooking(options.bookingId, editor, closeEditor);
   const [isChangingCustomer, setIsChangingCustomer] = useState(false);
   const slotSheet = useDisclosure();
   const { customerId, newCustomer, slot } = editor.values;
@@ -40,6 +47,7 @@ export function BookingEditor({
         title={isChangingCustomer ? t('customer.changeTitle') : title}
         slot={slot}
         onCancel={isChangingCustomer ? () => setIsChangingCustomer(false) : undefined}
+        onDirtyChange={setIsQuickAddDirty}
         onSelect={(customer) => {
           editor.selectCustomer(customer);
           setIsChangingCustomer(false);

@@ -20,6 +20,8 @@ interface CustomerStepProps {
   slot: BookingSlot;
   onSelect: (customer: Customer) => void;
   onAdd: (customer: CreateCustomerRequest) => void;
+  /** Reports whether the quick-add form holds typed text. */
+  onDirtyChange: (isDirty: boolean) => void;
   /** Returns to the form. Without it, the header's button closes the editor. */
   onCancel?: () => void;
 }
@@ -30,6 +32,7 @@ export function CustomerStep({
   slot,
   onSelect,
   onAdd,
+  onDirtyChange,
   onCancel,
 }: CustomerStepProps): ReactElement {
   const { t } = useTranslation('bookingEditor');
@@ -75,6 +78,7 @@ export function CustomerStep({
             query={query}
             onAdd={(fields) => onAdd({ id: createId(), ...fields })}
             onSelectExisting={onSelect}
+            onDirtyChange={onDirtyChange}
           />
         </Section>
         {hasCustomers && (

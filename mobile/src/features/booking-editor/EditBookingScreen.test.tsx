@@ -62,6 +62,19 @@ it('lets the owner keep a dropped manual price', async () => {
   expect(await saveAndGetChanges(app)).toMatchObject({ priceCents: 7000 });
 });
 
+it('returns to the calculated price when the owner types it', async () => {
+  const app = await renderEditor(buildBooking({ priceCents: 7000, priceOverridden: true }));
+
+  await pressButton('Alterar valor');
+  await userEvent.paste(screen.getByLabelText('Valor da reserva'), '100');
+
+  expect(await saveAndGetChanges(app)).toEqual({
+    version: 1,
+    priceCents: null,
+    expectedPriceCents: 10_000,
+  });
+});
+
 it('does not offer a manager to keep a manual price', async () => {
   await renderEditor(buildBooking({ priceOverridden: true }), { role: 'manager' });
 

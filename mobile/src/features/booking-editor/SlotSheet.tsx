@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Court } from '@/api/types';
 import { Banner, ChipGroup, Section, Sheet, Skeleton, TimeGrid } from '@/components';
 import { radii } from '@/constants/theme';
 import { listActiveCourts } from '@/features/calendar/activeCourts';
@@ -13,6 +14,8 @@ import { addDays, formatDuration, formatTime } from '@/utils/time';
 import type { BookingSlot } from './bookingForm';
 import { isCourtFree } from './slotRules';
 import { useSlotContext } from './useSlotContext';
+
+const VISIBLE_COURT_COUNT = 4;
 
 interface SlotPickerProps {
   slot: BookingSlot;
@@ -39,6 +42,15 @@ export function SlotSheet({ isOpen, onClose, onSelect, ...props }: SlotSheetProp
       />
     </Sheet>
   );
+}
+
+/** In a long list the slot's own court comes first, where it is in view. */
+function orderCourts(courts: Court[], courtId: string): Court[] {
+  if (courts.length <= VISIBLE_COURT_COUNT) return courts;
+  return [
+    ...courts.filter(({ id }) => id === courtId),
+    ...courts.filter(({ id }) => id !== courtId),
+  ];
 }
 
 function SlotPicker({ slot, bookingId, onSelect }: SlotPickerProps): ReactElement {
@@ -99,7 +111,10 @@ function SlotPicker({ slot, bookingId, onSelect }: SlotPickerProps): ReactElemen
         <ChipGroup
           scrollable
           aria-label={t('slot.court')}
-          options={courts.map((court) => ({ value: court.id, label: court.name }))}
+          options={orderCourts(courts, slot.courtId).map((court) => ({
+            value: court.id,
+            label: court.name,
+          }))}
           value={courtId}
           onChange={setCourtId}
         />

@@ -1,9 +1,16 @@
 import { parseMoney } from '@/utils/money';
 
+/** How a request states the price. Neither field leaves a stored price as it is. */
+export interface PriceFields {
+  priceCents?: number;
+  expectedPriceCents?: number;
+}
+
 export interface BookingPrice {
   source: 'stored' | 'calculated' | 'manual';
   /** Null while a manual price is empty or invalid. */
   cents: number | null;
+  fields: PriceFields;
 }
 
 interface PriceInputs {
@@ -23,19 +30,20 @@ export function canEnterPrice(inputs: Pick<PriceInputs, 'calculatedCents' | 'isO
 /** Returns the price that the editor shows, which is the only one that it may save. */
 export function resolvePrice(inputs: PriceInputs): BookingPrice {
   const { storedCents, calculatedCents, manualPrice } = inputs;
+  const createPrice = (source: BookingPrice['source'], cents: number | null): BookingPrice => ({
+    source,
+    cents,
+    fields: toPriceFields(cents, inputs),
+  });
   if (manualPrice !== null && canEnterPrice(inputs)) {
-    return { source: 'manual', cents: parseMoney(manualPrice) };
+    return createPrice('manual', parseMoney(manualPrice));
   }
-  if (storedCents !== undefined) return { source: 'stored', cents: storedCents };
-  return { source: calculatedCents === null ? 'manual' : 'calculated', cents: calculatedCents };
+  if (storedCents !== undefined) return createPrice('stored', storedCents);
+  return createPrice(calculatedCents === null ? 'manual' : 'calculated', calculatedCents);
 }
 
-export interface PriceFields {
-  priceCents?: number;
-  expectedPriceCents?: number;
-}
-
-export function toPriceFields(source: BookingPrice['source'], cents: number): PriceFields {
-  if (source === 'stored') return {};
-  return source === 'manual' ? { priceCents: cents } : { expectedPriceCents: cents };
+/** An amount that equals the stored or the calculated price is no override, even when typed. */
+function toPriceFields(cents: number | null, inputs: PriceInputs): PriceFields {
+  if (cents === null || cents === inputs.storedCents) return {};
+  return cents === inputs.calculatedCents ? { expectedPriceCents: cents } : { priceCents: cents };
 }

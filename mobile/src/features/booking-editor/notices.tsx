@@ -55,13 +55,13 @@ export function SlotProblemNotice({
 
 export function PriceChangeNotice({ editor }: NoticeProps): ReactElement | null {
   const { t } = useTranslation('bookingEditor');
-  const { refusal, price } = editor;
-  if (refusal?.code !== 'price_changed' || price?.source !== 'calculated') return null;
+  const { refusal } = editor;
+  if (refusal?.code !== 'price_changed') return null;
   return (
     <Banner
       variant="bar"
       title={t('price.changedTitle')}
-      message={t('price.changedMessage', { price: formatMoney(price.cents ?? 0) })}
+      message={t('price.changedMessage', { price: formatMoney(refusal.priceCents ?? 0) })}
     />
   );
 }
@@ -83,6 +83,7 @@ export function StaleEditNotice({ editor }: NoticeProps): ReactElement | null {
     <Banner
       variant="bar"
       title={t('stale.title')}
+      action={{ label: t('stale.dismiss'), onPress: editor.dismissStaleBooking }}
       message={['', ...changes.map((change) => `• ${change}`), t('stale.message')].join('\n')}
     />
   );

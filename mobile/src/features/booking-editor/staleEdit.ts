@@ -7,6 +7,14 @@ import { formatDayMonth, formatTimeRange } from '@/utils/time';
 
 import { type BookingFormValues, getSavedFormValues, isMovable, isSameSlot } from './bookingForm';
 
+const MAX_QUOTED_NOTE_LENGTH = 120;
+
+function truncateNote(note: string): string {
+  const characters = [...note.replace(/\s+/g, ' ')];
+  const ellipsis = characters.length > MAX_QUOTED_NOTE_LENGTH ? '…' : '';
+  return characters.slice(0, MAX_QUOTED_NOTE_LENGTH).join('') + ellipsis;
+}
+
 /** Keeps the fields that the user changed from `base`, and takes the others from `latest`. */
 export function rebaseFormValues(
   values: BookingFormValues,
@@ -56,7 +64,7 @@ export function describeChanges(base: Booking, latest: Booking, labels: ChangeLa
   if (base.note !== latest.note) {
     lines.push(
       latest.note
-        ? t('bookingEditor:stale.noteChanged', { note: latest.note })
+        ? t('bookingEditor:stale.noteChanged', { note: truncateNote(latest.note) })
         : t('bookingEditor:stale.noteRemoved'),
     );
   }

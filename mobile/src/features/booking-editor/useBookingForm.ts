@@ -54,6 +54,7 @@ export interface BookingForm {
   setManualPrice: (cents: number | null) => void;
   setRefusal: (refusal: SlotRefusal | null) => void;
   rebaseOnto: (latest: Booking) => void;
+  dismissStaleBooking: () => void;
 }
 
 const AS_USER_CHANGE = { shouldDirty: true };
@@ -141,6 +142,7 @@ export function useBookingForm(options: BookingFormOptions): BookingForm {
       form.setValue('manualPrice', cents === null ? null : formatAmount(cents), AS_USER_CHANGE);
     },
     setRefusal,
+    dismissStaleBooking: () => setVersions({ latest: versions.latest }),
     rebaseOnto: (latest) => {
       if (!baseBooking) return;
       const rebasedValues = rebaseFormValues(form.getValues(), baseBooking, latest);

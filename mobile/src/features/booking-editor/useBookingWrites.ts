@@ -57,11 +57,15 @@ export function useBookingWrites(seriesEditor: ReturnType<typeof useSeriesEditor
   }
 
   async function updateBooking(base: Booking, submission: BookingSubmission): Promise<SaveOutcome> {
-    const { values, customerId, slotFields, priceFields } = submission;
+    const { values, customerId, slotFields } = submission;
     const note = values.note.trim();
     const isSlotChanged = !isSameSlot(values.slot, getSavedFormValues(base).slot);
     const isCustomerChanged = customerId !== base.customerId;
     const noteChange = note === base.note ? {} : { note };
+
+    // A null `priceCents` makes the server recalculate the price of an unchanged slot.
+    const isPriceReset = !isSlotChanged && submission.priceFields.expectedPriceCents !== undefined;
+    const priceFields = { ...submission.priceFields, ...(isPriceReset && { priceCents: null }) };
 
     // A series belongs to one customer, so a change of customer applies to this occurrence alone.
     const mayChangeSeries = isSlotChanged || priceFields.priceCents !== undefined;

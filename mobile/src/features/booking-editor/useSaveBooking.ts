@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { ApiError, getErrorMessage, useApi } from '@/api';
-import { useDiscardGuard, useGoBack, useToast } from '@/components';
+import { useToast } from '@/components';
 import { selectCalendarDate } from '@/features/calendar/useSelectedDate';
 import { amountSchema } from '@/features/payments/amountSchema';
 import { useSeriesEditor } from '@/features/series';
 import { useServices } from '@/services';
 
 import { getSlotInterval, toSlotFields } from './bookingForm';
-import { toPriceFields } from './bookingPrice';
+
 import type { BookingForm } from './useBookingForm';
 import { type BookingSubmission, useBookingWrites } from './useBookingWrites';
 
@@ -18,31 +18,29 @@ interface BookingSaver {
   save: () => void;
   /** Stays true after a successful save, while the editor closes. */
   isSaving: boolean;
-  /** Leaves the editor without asking about unsaved changes. */
-  closeEditor: () => void;
+
   sheets: ReactNode;
 }
 
 /** Validates and saves the form. Every failure keeps the input and says what to do. */
-export function useSaveBooking(bookingId: string, editor: BookingForm): BookingSaver {
+export function useSaveBooking(
+  bookingId: string,
+  editor: BookingForm,
+  onSaved: () => void,
+): BookingSaver {
   const { t } = useTranslation('bookingEditor');
   const api = useApi();
   const { haptics } = useServices();
   const showToast = useToast();
-  const goBack = useGoBack();
+
   const seriesEditor = useSeriesEditor();
   const { createBooking, updateBooking } = useBookingWrites(seriesEditor);
   const { form, values, price, baseBooking } = editor;
-  const allowExit = useDiscardGuard(form.formState.isDirty);
+
   const [isSaving, setIsSaving] = useState(false);
 
   function showError(message: string): void {
     showToast({ message, tone: 'error' });
-  }
-
-  function closeEditor(): void {
-    allowExit();
-    goBack();
   }
 
   function validateForm(): BookingSubmission | null {
@@ -63,7 +61,7 @@ export function useSaveBooking(bookingId: string, editor: BookingForm): BookingS
       values,
       customerId: values.customerId,
       slotFields: toSlotFields(values.slot, interval),
-      priceFields: toPriceFields(price.source, price.cents),
+      priceFields: price.fields,
       shownPriceCents: price.cents,
     };
   }
@@ -102,7 +100,7 @@ export function useSaveBooking(bookingId: string, editor: BookingForm): BookingS
       }
       haptics.notifySuccess();
       selectCalendarDate(values.slot.date);
-      closeEditor();
+      onSaved();
     } catch (error) {
       haptics.notifyError();
       await handleFailure(error);
@@ -113,7 +111,7 @@ export function useSaveBooking(bookingId: string, editor: BookingForm): BookingS
   return {
     save: () => void form.handleSubmit(submitForm)(),
     isSaving,
-    closeEditor,
+
     sheets: seriesEditor.sheets,
   };
 }

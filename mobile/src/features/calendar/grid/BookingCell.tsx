@@ -8,6 +8,7 @@ import { getStatusLabel, STATUS_ICONS } from '@/features/bookings/bookingStatus'
 import { getCustomerName } from '@/features/customers/customerName';
 import { t } from '@/i18n';
 import { useCustomer } from '@/sync';
+import { getSportLabel } from '@/utils/sports';
 import { countMinutesBetween, formatDuration, formatTime, formatTimeRange } from '@/utils/time';
 
 import { type CellProps, cellStyles, countCellLines, getCellFrame } from './cell';
@@ -17,6 +18,7 @@ import { type GridBooking, MARKER_ICONS } from './gridBooking';
 const MAX_NAME_LINES = 3;
 /** The narrowest column that fits "18:00 · 1h30". */
 const MIN_WIDTH_FOR_DURATION = 84;
+const MIN_WIDTH_FOR_SPORT = 170;
 
 export function BookingCell({
   court,
@@ -31,8 +33,13 @@ export function BookingCell({
   const frame = getCellFrame(layout, booking);
   // One line is for the icons, and one for the time when the name keeps at least one.
   const textLineCount = countCellLines(layout, frame) - 1;
-  const showsDuration =
-    !isRejected && layout.columnWidth >= MIN_WIDTH_FOR_DURATION * layout.fontScale;
+  const textWidth = isRejected ? 0 : layout.columnWidth / layout.fontScale;
+  const isWide = textWidth >= MIN_WIDTH_FOR_SPORT;
+  const details = [
+    formatTime(start, timezone),
+    textWidth >= MIN_WIDTH_FOR_DURATION && formatDuration(countMinutesBetween(start, end)),
+    isWide && getSportLabel(booking.sport),
+  ];
   const label = [
     name,
     court.name,
@@ -48,6 +55,7 @@ export function BookingCell({
       style={[
         cellStyles.cell,
         styles.booking,
+        isWide && styles.wide,
         isRejected && styles.rejected,
         frame,
         { backgroundColor: tones[tone].fill, borderColor: tones[tone].text },
@@ -60,12 +68,7 @@ export function BookingCell({
       >
         {name}
       </CellText>
-      {textLineCount > 1 && (
-        <CellText tone={tone}>
-          {formatTime(start, timezone)}
-          {showsDuration && ` · ${formatDuration(countMinutesBetween(start, end))}`}
-        </CellText>
-      )}
+      {textLineCount > 1 && <CellText tone={tone}>{details.filter(Boolean).join(' · ')}</CellText>}
       <View style={styles.icons}>
         {markers.map((marker) => (
           <Icon key={marker} name={MARKER_ICONS[marker]} size={13} tone={tone} />
@@ -78,6 +81,7 @@ export function BookingCell({
 
 const styles = StyleSheet.create({
   booking: { borderLeftWidth: 3, paddingRight: spacing.xxs },
+  wide: { paddingLeft: spacing.sm },
   // A rejected booking holds no slot, so whatever took its place stays visible beside it.
   rejected: { left: '40%', zIndex: 1, borderWidth: 1, borderLeftWidth: 1, borderStyle: 'dashed' },
   icons: {

@@ -1,25 +1,30 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
 import { useRefreshControl } from '@/components';
 import { colors, FAB_CLEARANCE, spacing } from '@/constants/theme';
 import { useBlockActions } from '@/features/blocks/useBlockActions';
-import { useNow, useServices } from '@/services';
+import { useNow } from '@/services';
 import { useSession } from '@/session';
 import { useFacilityConfig, useSyncNow } from '@/sync';
 import type { Interval } from '@/utils/interval';
 import { listBookableSlots } from '@/utils/slots';
-import { HOUR_MS, type LocalDate } from '@/utils/time';
+import type { LocalDate } from '@/utils/time';
 
 import type { ColumnData } from './columns';
 import { CourtColumn } from './CourtColumn';
 import { CourtHeader } from './CourtHeader';
-import { createGridLayout, getOffset } from './gridLayout';
+import { createGridLayout, getScrollOffsetForNow } from './gridLayout';
 import { TimeAxis } from './TimeAxis';
-
-/** How much of the past stays in view above the current-time line. */
-const TIME_ABOVE_NOW_MS = 1.5 * HOUR_MS;
 
 interface ScheduleGridProps {
   date: LocalDate;
@@ -42,9 +47,9 @@ export function ScheduleGrid({
 }: ScheduleGridProps): ReactElement {
   const { facility } = useFacilityConfig();
   const { isOwner } = useSession();
-  const { clock } = useServices();
+
   const now = useNow();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
   const refreshControl = useRefreshControl(useSyncNow());
   const { blockSlot, removeBlock } = useBlockActions();
 
@@ -61,14 +66,16 @@ export function ScheduleGrid({
     scrollX.set(event.contentOffset.x);
   });
 
+  // The grid moves to the current time when today is shown, and never under the user's finger.
   const scrollViewRef = useRef<ScrollView>(null);
-  const [isLaidOut, setIsLaidOut] = useState(false);
-  const todayLayout = isToday && isLaidOut ? layout : null;
-  useEffect(() => {
-    if (!todayLayout) return;
-    const y = getOffset(todayLayout, clock.now().getTime() - TIME_ABOVE_NOW_MS);
-    scrollViewRef.current?.scrollTo({ y, animated: false });
-  }, [clock, todayLayout]);
+  const nowScrollY = getScrollOffsetForNow(layout, now.getTime(), windowHeight);
+  const [initialOffset] = useState({ x: 0, y: isToday ? nowScrollY : 0 });
+  const scrollToNow = useEffectEvent(() => {
+    scrollViewRef.current?.scrollTo({ y: nowScrollY, animated: false });
+  });
+  useLayoutEffect(() => {
+    if (isToday) scrollToNow();
+  }, [isToday]);
 
   return (
     <View style={styles.grid}>
@@ -77,7 +84,7 @@ export function ScheduleGrid({
         ref={scrollViewRef}
         testID="calendar-grid"
         tabIndex={0}
-        onContentSizeChange={() => setIsLaidOut(true)}
+        contentOffset={initialOffset}
         refreshControl={
           <RefreshControl
             {...refreshControl}

@@ -20,6 +20,7 @@ export const MARKER_ICONS: Record<Marker, IconName> = {
 export interface GridBooking extends Interval {
   id: string;
   customerId: string;
+  sport: string;
   status: BookingStatus;
   markers: Marker[];
   href: Href;
@@ -33,6 +34,7 @@ export function mapSavedBooking(booking: Booking): GridBooking {
     ...toInterval(booking),
     id: booking.id,
     customerId: booking.customerId,
+    sport: booking.sport,
     status: booking.status,
     markers,
     href: `/bookings/${booking.id}`,
@@ -44,6 +46,7 @@ export function mapQueuedBooking({ id, booking, status }: QueuedBooking): GridBo
     ...toInterval(booking),
     id,
     customerId: booking.customerId,
+    sport: booking.sport,
     status: booking.status ?? 'pending',
     markers: [status === 'rejected' ? 'rejected' : 'queued'],
     href: `/bookings/new?queuedId=${id}`,

@@ -12,6 +12,8 @@ const MAX_FITTED_COLUMNS = 4;
 const VISIBLE_SCROLLED_COLUMNS = 3.5;
 const HALF_HOUR_SLOT_HEIGHT = 44;
 const HOUR_SLOT_HEIGHT = 72;
+const TIME_ABOVE_NOW_MS = 1.5 * HOUR_MS;
+const MAX_WINDOW_SHARE_ABOVE_NOW = 0.25;
 
 /** The time that the grid spans, and its dimensions in points. */
 export interface GridLayout extends Interval {
@@ -81,6 +83,17 @@ export function createGridLayout(input: GridLayoutInput): GridLayout {
 export function getOffset(layout: GridLayout, instant: number): number {
   const clampedInstant = Math.min(Math.max(instant, layout.start), layout.end);
   return ((clampedInstant - layout.start) / HOUR_MS) * layout.hourHeight;
+}
+
+/** Starts the view on a whole hour shortly before `now`, or closer to it in a short window. */
+export function getScrollOffsetForNow(
+  layout: GridLayout,
+  now: number,
+  windowHeight: number,
+): number {
+  const hourStart = Math.floor((now - TIME_ABOVE_NOW_MS) / HOUR_MS) * HOUR_MS;
+  const lowestOffset = getOffset(layout, now) - windowHeight * MAX_WINDOW_SHARE_ABOVE_NOW;
+  return Math.max(getOffset(layout, hourStart), lowestOffset);
 }
 
 export interface Frame {
