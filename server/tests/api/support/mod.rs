@@ -1,5 +1,4 @@
 //! The test harness: a running application, HTTP clients for it, and its fakes.
-#![allow(dead_code, unused_imports)]
 
 mod app;
 mod client;
