@@ -15,7 +15,7 @@ use crate::support::loopback::PushRelay;
 
 fn list_pushed_titles(app: &TestApp) -> Vec<String> {
     let attempts = app.push_sender.list_attempts().into_iter();
-    attempts.map(|attempt| attempt.payload.title).collect()
+    attempts.map(|payload| payload.title).collect()
 }
 
 fn count_reminder_attempts(app: &TestApp) -> usize {

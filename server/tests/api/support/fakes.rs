@@ -66,16 +66,10 @@ impl Mailer for FakeMailer {
     }
 }
 
-#[derive(Debug, Clone)]
-pub struct PushAttempt {
-    pub token: String,
-    pub payload: PushPayload,
-}
-
 /// Records every attempt, refused ones included.
 #[derive(Default)]
 pub struct FakePushSender {
-    attempts: Mutex<Vec<PushAttempt>>,
+    attempts: Mutex<Vec<PushPayload>>,
     is_refusing: AtomicBool,
 }
 
@@ -84,18 +78,15 @@ impl FakePushSender {
         self.is_refusing.store(is_refusing, Ordering::Relaxed);
     }
 
-    pub fn list_attempts(&self) -> Vec<PushAttempt> {
+    pub fn list_attempts(&self) -> Vec<PushPayload> {
         self.attempts.lock().unwrap().clone()
     }
 }
 
 #[async_trait]
 impl PushSender for FakePushSender {
-    async fn send(&self, token: &str, payload: &PushPayload) -> Result<(), PushError> {
-        self.attempts.lock().unwrap().push(PushAttempt {
-            token: token.to_owned(),
-            payload: payload.clone(),
-        });
+    async fn send(&self, _token: &str, payload: &PushPayload) -> Result<(), PushError> {
+        self.attempts.lock().unwrap().push(payload.clone());
         if self.is_refusing.load(Ordering::Relaxed) {
             return Err(PushError::Refused(anyhow!("refused by the test")));
         }
