@@ -144,6 +144,7 @@ export function MultiChipGroup<Value extends OptionValue>({
 const styles = StyleSheet.create({
   chip: {
     minHeight: CHIP_HEIGHT,
+    minWidth: TOUCH_TARGET,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

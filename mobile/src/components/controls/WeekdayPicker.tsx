@@ -67,7 +67,13 @@ export function WeekdayPills({ values }: { values: readonly number[] }): ReactEl
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
-  day: { flex: 1, minHeight: TOUCH_TARGET, paddingHorizontal: 0, borderRadius: radii.input },
+  day: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 0,
+    borderRadius: radii.input,
+  },
   pill: {
     flex: 1,
     maxWidth: 44,

@@ -7,7 +7,8 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -97,7 +98,10 @@ function Toast({
   const isError = tone === 'error';
 
   const content = (
-    <View style={[styles.container, { bottom: insets.bottom + clearance + spacing.md }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + clearance + spacing.md }]}
+    >
       <Animated.View
         key={message}
         entering={FadeInDown.duration(durations.transition)}
@@ -126,7 +130,7 @@ function Toast({
           </Touchable>
         )}
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 
   // On iOS a modal route covers the root view.

@@ -42,7 +42,8 @@ export function Screen({
   useToastClearance(footerHeight);
 
   const contentBottomPadding = fab ? FAB_CLEARANCE : spacing.lg;
-  const bottomInset = footer ? 0 : insets.bottom;
+  // A footer, or the tab bar under a screen without navigation, already covers the safe area.
+  const bottomInset = footer || headerProps.navigation === 'none' ? 0 : insets.bottom;
 
   return (
     <View style={styles.screen}>
@@ -74,9 +75,11 @@ export function Screen({
             {children}
           </KeyboardAwareScrollView>
         ) : (
-          <View style={[styles.body, padded && styles.padded]}>{children}</View>
+          <View style={[styles.body, padded && styles.padded, { paddingBottom: bottomInset }]}>
+            {children}
+          </View>
         )}
-        {fab}
+        {fab ? <View style={[styles.fabLayer, { bottom: bottomInset }]}>{fab}</View> : null}
       </View>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -97,6 +100,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   body: { flex: 1 },
+  fabLayer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   scrollContent: { flexGrow: 1 },
   padded: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg, gap: spacing.md },
   footer: {

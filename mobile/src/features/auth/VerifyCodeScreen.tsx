@@ -53,7 +53,6 @@ function VerifyCodeForm({ email }: { email: string }): ReactElement {
   }
 
   const isCodeRefused = hasErrorCode(verification.error, 'invalid_code');
-  const isResendDelayed = countdown.remainingSeconds > 0;
 
   return (
     <Screen title={t('code.title')}>
@@ -84,17 +83,18 @@ function VerifyCodeForm({ email }: { email: string }): ReactElement {
           {t(verification.isPending ? 'code.verifying' : 'code.validity')}
         </Text>
       )}
-      <Button
-        variant="text"
-        label={
-          isResendDelayed
-            ? t('code.resendIn', { seconds: countdown.remainingSeconds })
-            : t('code.resend')
-        }
-        disabled={isResendDelayed}
-        loading={resend.isPending}
-        onPress={() => resend.mutate()}
-      />
+      {countdown.remainingSeconds > 0 ? (
+        <Text variant="secondary" align="center" tabular>
+          {t('code.resendIn', { seconds: countdown.remainingSeconds })}
+        </Text>
+      ) : (
+        <Button
+          variant="tinted"
+          label={t('code.resend')}
+          loading={resend.isPending}
+          onPress={() => resend.mutate()}
+        />
+      )}
       {SignInAccessory && <SignInAccessory email={email} />}
     </Screen>
   );

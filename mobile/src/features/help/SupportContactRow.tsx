@@ -13,13 +13,13 @@ export function SupportContactRow({ title }: { title: string }): ReactElement {
   const showToast = useToast();
   const email = useOperator()?.contactEmail;
 
-  async function composeEmail(): Promise<void> {
+  async function composeEmail(address: string): Promise<void> {
     try {
       await urlOpener.openUrl(
-        `mailto:${email}?subject=${encodeURIComponent(t('support.subject', { version: appVersion }))}`,
+        `mailto:${address}?subject=${encodeURIComponent(t('support.subject', { version: appVersion }))}`,
       );
     } catch {
-      showToast({ tone: 'error', message: t('support.noMailApp', { email }) });
+      showToast({ tone: 'error', message: t('support.noMailApp', { email: address }) });
     }
   }
 
@@ -28,7 +28,7 @@ export function SupportContactRow({ title }: { title: string }): ReactElement {
       icon="mail-outline"
       title={title}
       subtitle={email ?? t('support.unavailable')}
-      onPress={email ? composeEmail : undefined}
+      onPress={email ? () => composeEmail(email) : undefined}
     />
   );
 }

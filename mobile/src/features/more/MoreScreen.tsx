@@ -6,6 +6,7 @@ import { HeroCard, ListGroup, ListRow, Screen, Section, Text } from '@/component
 import { useSignOut } from '@/features/auth/useSignOut';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
+import { useActiveSeriesCount } from '@/features/series';
 import { useServices } from '@/services';
 import { useSession } from '@/session';
 import { useFacilityConfig } from '@/sync';
@@ -15,6 +16,7 @@ export function MoreScreen(): ReactElement {
   const { isOwner } = useSession();
   const { facility } = useFacilityConfig();
   const { appVersion } = useServices();
+  const seriesCount = useActiveSeriesCount();
   const signOut = useSignOut();
 
   return (
@@ -40,6 +42,7 @@ export function MoreScreen(): ReactElement {
           <ListRow
             icon="repeat-outline"
             title={t('series')}
+            value={seriesCount ? String(seriesCount) : undefined}
             onPress={() => router.push('/series')}
           />
           <ListRow

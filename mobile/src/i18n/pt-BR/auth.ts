@@ -8,9 +8,9 @@ export default {
   codeHint: 'Enviamos um código de 6 dígitos. Sem senha.',
   help: 'Precisa de ajuda?',
   termsNotice: 'Ao entrar, você aceita os',
-  terms: 'Termos de uso',
+  terms: 'Termos\u00a0de\u00a0uso',
   termsJoiner: 'e a',
-  privacyPolicy: 'Política de privacidade',
+  privacyPolicy: 'Política\u00a0de\u00a0privacidade',
   expired: 'Sua sessão expirou. Entre de novo para continuar.',
   code: {
     title: 'Confirmar e-mail',
@@ -20,7 +20,7 @@ export default {
     validity: 'Ele vale por 10 minutos. Se não chegar, olhe o spam.',
     verifying: 'Conferindo o código…',
     resend: 'Reenviar código',
-    resendIn: 'Reenviar código em {{seconds}} s',
+    resendIn: 'Você pode pedir outro código em {{seconds}} s.',
     resent: 'Enviamos um novo código.',
   },
   signOut: {

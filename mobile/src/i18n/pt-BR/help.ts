@@ -89,7 +89,7 @@ export default {
       title: 'Responder “tem horário?”',
       summary: 'Envie os horários livres com preço.',
       steps: [
-        'Abra Mais e toque em Horários livres.',
+        'Abra Mais e toque em “Tem horário?”.',
         'Escolha o dia, o esporte e a duração.',
         'Compartilhe a lista pelo WhatsApp, ou toque em um horário para reservar.',
       ],

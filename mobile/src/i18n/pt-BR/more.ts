@@ -14,7 +14,7 @@ export default {
   staff: 'Equipe',
   routineSection: 'Dia a dia',
   series: 'Mensalistas',
-  availability: 'Horários livres',
+  availability: 'Tem horário?',
   closures: 'Chuva e feriados',
   accountSection: 'Sua conta',
   profile: 'Meu perfil',
