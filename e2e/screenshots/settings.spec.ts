@@ -47,12 +47,16 @@ test('courts and opening hours', async ({ page, owner, signIn }) => {
   await captureScreen(page, 'facility-bookings-outside');
 });
 
-test('staff, profile and account deletion', async ({ page, owner, signIn }) => {
+test('staff, profile and account deletion', async ({ page, context, owner, signIn }) => {
   await owner.createFacility({ name: LONG_FACILITY_NAME });
   await signIn(owner.email);
   const backButton = page.getByRole('button', { name: 'Voltar' });
 
+  await context.setOffline(true);
   await openMoreItem(page, 'Equipe');
+  await page.getByRole('button', { name: 'Tentar de novo' }).waitFor();
+  await captureScreen(page, 'staff-offline');
+  await context.setOffline(false);
   await page.getByText('Com acesso').waitFor();
   await captureScreen(page, 'staff-empty');
   await owner.addManager();

@@ -42,6 +42,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  base: { color: colors.text, flexShrink: 1 },
+  base: { color: colors.text, flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
 });

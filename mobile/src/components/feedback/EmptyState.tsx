@@ -44,7 +44,7 @@ export function EmptyState({
         {title}
       </Text>
       {message ? (
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary" align="center" style={styles.message}>
           {message}
         </Text>
       ) : null}
@@ -100,7 +100,8 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   fullHeight: { flexGrow: 1, paddingBottom: spacing.xxl },
-  title: { marginTop: spacing.sm },
+  message: { alignSelf: 'stretch' },
+  title: { alignSelf: 'stretch', marginTop: spacing.sm },
   action: { alignSelf: 'stretch', marginTop: spacing.lg },
   page: { backgroundColor: colors.page },
   pageContent: { flexGrow: 1, padding: spacing.lg },

@@ -66,7 +66,12 @@ export type TextFieldProps = FieldProps & InputBoxProps;
 export function TextField({ label, error, hint, ...inputProps }: TextFieldProps): ReactElement {
   return (
     <Field label={label} error={error} hint={hint}>
-      <InputBox aria-label={label} {...inputProps} isInvalid={Boolean(error)} />
+      <InputBox
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        {...inputProps}
+        isInvalid={Boolean(error)}
+      />
     </Field>
   );
 }

@@ -56,8 +56,10 @@ function VerifyCodeForm({ email }: { email: string }): ReactElement {
 
   return (
     <Screen title={t('code.title')}>
-      <Column gap="xs" align="center">
-        <Illustration name="mail" size={104} />
+      <Column align="center">
+        <Illustration name="mail" size={96} />
+      </Column>
+      <Column gap="xs">
         <Text variant="title" role="heading" align="center">
           {t('code.heading')}
         </Text>
