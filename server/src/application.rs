@@ -96,7 +96,7 @@ where
 {
     let _stop_jobs_on_exit = state.shutdown.drop_guard_ref();
     let shared_state = state.clone();
-    let mut server = HttpServer::new(move || app_factory(shared_state.clone_with_new_pool()))
+    let mut server = HttpServer::new(move || app_factory(shared_state.clone_for_worker()))
         .tcp_nodelay(true)
         .shutdown_signal(state.shutdown.clone().cancelled_owned())
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS);

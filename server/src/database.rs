@@ -11,9 +11,20 @@ const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(2);
 /// A ping on every acquire costs a round trip, so only connections idle for this long get one.
 const PING_AFTER_IDLE: Duration = Duration::from_secs(1);
 
-pub fn create_pool(settings: &DatabaseSettings) -> PgPool {
+pub fn create_background_pool(settings: &DatabaseSettings) -> PgPool {
+    create_pool(settings, "0")
+}
+
+/// A request that times out cannot cancel its statement, which would keep the connection for as
+/// long as it waits for a lock.
+pub fn create_request_pool(settings: &DatabaseSettings) -> PgPool {
+    create_pool(settings, "5s")
+}
+
+fn create_pool(settings: &DatabaseSettings, lock_timeout: &str) -> PgPool {
     let connect_options = settings.url.0.clone().options([
         ("statement_timeout", "30s"),
+        ("lock_timeout", lock_timeout),
         // Releases a facility's lock when the instance that holds it freezes or is partitioned.
         ("idle_in_transaction_session_timeout", "30s"),
         // Compiling takes longer than any of the server's queries runs.

@@ -212,9 +212,10 @@ impl From<sqlx::Error> for ApiError {
 
 fn is_transient(error: &sqlx::Error) -> bool {
     // SQLSTATE prefixes: connection exception, idle transaction timeout, read-only transaction (a
-    // failover), transaction rollback, insufficient resources, database not accepting connections
-    // and operator intervention.
-    const TRANSIENT_STATES: [&str; 7] = ["08", "25P03", "25006", "40", "53", "55000", "57"];
+    // failover), transaction rollback, insufficient resources, database not accepting connections,
+    // lock timeout and operator intervention.
+    const TRANSIENT_STATES: [&str; 8] =
+        ["08", "25P03", "25006", "40", "53", "55000", "55P03", "57"];
     match error {
         sqlx::Error::Io(_)
         | sqlx::Error::Tls(_)

@@ -39,7 +39,7 @@ impl AppState {
         clock: Arc<dyn Clock>,
     ) -> anyhow::Result<Self> {
         Ok(Self {
-            pool: database::create_pool(&settings.database),
+            pool: database::create_background_pool(&settings.database),
             signing_keys: Arc::new(SigningKeys::new(&settings.jwt_secret)?),
             rate_limits: Arc::new(RateLimits::new(&settings)),
             settings: Arc::new(settings),
@@ -55,9 +55,9 @@ impl AppState {
 
     /// A connection dies with the runtime that opened it, so each worker needs its own pool: a
     /// shared one would fail requests as the workers stop one by one.
-    pub fn clone_with_new_pool(&self) -> Self {
+    pub fn clone_for_worker(&self) -> Self {
         Self {
-            pool: database::create_pool(&self.settings.database),
+            pool: database::create_request_pool(&self.settings.database),
             ..self.clone()
         }
     }

@@ -4,6 +4,7 @@ use std::time::Duration;
 use sqlx::postgres::PgListener;
 use sqlx::types::Json;
 
+use crate::database::create_background_pool;
 use crate::state::AppState;
 
 const CHANNEL: &str = "facility_changes";
@@ -41,7 +42,7 @@ pub async fn listen_for_changes(state: &AppState) -> Infallible {
 
 async fn forward_until_disconnected(state: &AppState) -> anyhow::Result<()> {
     // The listener never returns its connection, so it gets a pool of its own.
-    let pool = crate::database::create_pool(&state.settings.database);
+    let pool = create_background_pool(&state.settings.database);
     let mut listener = PgListener::connect_with(&pool).await?;
     listener.eager_reconnect(false);
     listener.listen(CHANNEL).await?;

@@ -217,6 +217,19 @@ async fn one_facilitys_write_burst_leaves_connections_for_others() {
 }
 
 #[actix_web::test]
+async fn write_behind_a_stuck_transaction_gets_503_and_frees_its_connection() {
+    let app = TestApp::spawn_with(&[("DATABASE_POOL_SIZE", "1")]).await;
+    let facility = TestFacility::create(&app).await;
+    let _lock = lock_facility(&app, &facility).await;
+
+    post_customer(&facility.owner)
+        .await
+        .expect_problem(503, "service_unavailable");
+
+    facility.owner.get("/sync").await.expect_status(200);
+}
+
+#[actix_web::test]
 async fn unresponsive_smtp_server_delays_no_other_request() {
     let (app, facility) = spawn_always_open_facility().await;
     let smtp_server = UnresponsiveServer::spawn().await;

@@ -95,7 +95,7 @@ impl TestApp {
         // On its own thread, the server can finish its shutdown after the test's runtime is gone.
         std::thread::spawn(move || {
             actix_web::rt::System::new().block_on(async {
-                let state = server_state.clone_with_new_pool();
+                let state = server_state.clone_for_worker();
                 application::serve(&state, listener, application::build_app).await
             })
         });
