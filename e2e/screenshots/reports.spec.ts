@@ -48,7 +48,7 @@ test('reports with data', async ({ page }) => {
   await captureReport(page, 'month');
 
   await page.getByRole('tab', { name: 'Período' }).click();
-  await page.getByRole('button', { name: 'Quadra: todas' }).click();
+  await page.getByRole('button', { name: 'Quadras: todas' }).click();
   await page.getByRole('radio', { name: 'Society' }).click();
   await expect(page.getByText('Filtrar por quadra')).toBeHidden();
   await captureReport(page, 'custom-period');
@@ -73,6 +73,6 @@ test('reports without data', async ({ page, context }) => {
   await page.unroute(REPORTS_URL);
   await context.setOffline(true);
   await previousButton.click();
-  await expect(page.getByText(/Conecte-se à internet para ver/)).toBeVisible();
+  await expect(page.getByText(/precisam de conexão com a internet/)).toBeVisible();
   await captureScreen(page, 'reports-offline');
 });

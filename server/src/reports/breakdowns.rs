@@ -182,7 +182,8 @@ pub fn build_sport_figures(
 ) -> Vec<SportFigures> {
     let mut totals: BTreeMap<&str, (i64, i64)> = BTreeMap::new();
     for group in groups {
-        let (revenue_cents, booked_minutes) = totals.entry(&group.sport).or_default();
+        let Some(sport) = &group.sport else { continue };
+        let (revenue_cents, booked_minutes) = totals.entry(sport).or_default();
         *revenue_cents += group.revenue_cents;
         if let Some(day) = court_days.get(&(group.business_date, group.court_id)) {
             *booked_minutes += group

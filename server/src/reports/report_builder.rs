@@ -7,9 +7,11 @@ use super::breakdowns::{
     build_court_figures, build_heatmap, build_sport_figures, build_sub_periods, rank_hours,
 };
 use super::court_day::{Availability, CourtDays, WHOLE_DAY, to_local_minute};
-use super::model::{ComparedFigures, Occupancy, PeriodComparison, Report, calculate_rate};
+use super::model::{
+    ComparedFigures, Occupancy, PeriodComparison, Report, SubPeriodUnit, calculate_rate,
+};
 use super::period::{BusinessTime, Period};
-use super::repository::{self, BookingGroup, ReportScope};
+use super::repository::{self, BookingGroup, Grouping, ReportScope};
 use crate::error::{ApiResult, ErrorCode};
 use crate::facility::opening_hours::{BusinessCalendar, to_instant};
 use crate::facility::repository::{load_facility, load_opening_hours_versions};
@@ -43,9 +45,20 @@ pub async fn build_report(
     };
     let earliest_instant = to_instant(timezone, previous_period.from, 0);
     let latest_instant = to_instant(timezone, period.to, 2 * MINUTES_PER_DAY);
+    let sub_period_unit = period.get_sub_period_unit();
+    let grouping = match sub_period_unit {
+        SubPeriodUnit::Hour => Grouping::BySportAndHour,
+        _ => Grouping::BySport,
+    };
     let (groups, previous_groups, top_customers, payments, outcomes, blocks) = tokio::try_join!(
-        repository::list_booking_groups(pool, scope, period, cutoff),
-        repository::list_booking_groups(pool, scope, previous_period, previous_cutoff),
+        repository::list_booking_groups(pool, scope, period, cutoff, grouping),
+        repository::list_booking_groups(
+            pool,
+            scope,
+            previous_period,
+            previous_cutoff,
+            Grouping::None
+        ),
         repository::list_top_customers(pool, scope, period),
         repository::sum_payments_by_method(pool, scope, period),
         repository::count_booking_outcomes(pool, scope, period, now),
@@ -85,7 +98,7 @@ pub async fn build_report(
         no_show_rate: calculate_rate(outcomes.no_show_count, outcomes.booking_count),
         outcomes,
         comparison,
-        sub_period_unit: period.get_sub_period_unit(),
+        sub_period_unit,
         sub_periods: build_sub_periods(period, &court_days, &groups),
         heatmap,
         top_hours,

@@ -74,7 +74,7 @@ export async function writeWorkbook(
       rows.push(buildRow());
       builtRowCount += 1;
     }
-    const worksheet = utils.aoa_to_sheet(rows, { dense: true });
+    const worksheet = utils.aoa_to_sheet(rows);
     worksheet['!cols'] = headers.map((_, index) => ({ wch: getColumnWidth(rows, index) }));
     worksheet['!autofilter'] = {
       ref: utils.encode_range({ r: 0, c: 0 }, { r: rows.length - 1, c: headers.length - 1 }),

@@ -33,8 +33,10 @@ export function CourtFilter({ courtId, onChange }: CourtFilterProps): ReactEleme
   return (
     <>
       <Chip
-        label={selectedCourt?.name ?? t('courtFilter.allChip')}
-        aria-label={selectedCourt && t('courtFilter.selected', { name: selectedCourt.name })}
+        label={selectedCourt?.name ?? t('courtFilter.chip')}
+        aria-label={t('courtFilter.label', {
+          name: selectedCourt?.name ?? t('courtFilter.allShort'),
+        })}
         selected={selectedCourt !== undefined}
         trailingIcon="chevron-down"
         onPress={open}
@@ -52,4 +54,4 @@ export function CourtFilter({ courtId, onChange }: CourtFilterProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ chip: { flexGrow: 1 } });
+const styles = StyleSheet.create({ chip: { maxWidth: '42%' } });

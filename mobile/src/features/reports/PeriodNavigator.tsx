@@ -67,8 +67,8 @@ export function PeriodNavigator({ period, today, onChange }: PeriodNavigatorProp
 }
 
 const styles = StyleSheet.create({
-  // Takes the row's spare width, so that the court filter grows only when it has its own line.
-  navigator: { flexGrow: 100, maxWidth: '100%' },
+  // The width does not depend on the label, so the arrows stay under a finger that keeps tapping.
+  navigator: { flex: 1, marginLeft: -spacing.sm },
   labelButton: { flexShrink: 1 },
   label: { fontSize: 14 },
 });

@@ -142,7 +142,7 @@ describe('ReportsScreen', () => {
     const courts = [buildCourt(), buildCourt({ id: 'court-2', name: 'Society' })];
     await renderReport({}, { config: buildFacilityConfig({ courts }) });
 
-    await userEvent.press(screen.getByRole('button', { name: 'Quadra: todas' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Quadras: todas' }));
     await userEvent.press(await screen.findByRole('radio', { name: 'Society' }));
     await userEvent.press(
       await screen.findByRole('button', { name: 'Criar preço para Terça, 14:00' }),

@@ -101,7 +101,7 @@ export function ReportsScreen(): ReactElement {
           onChange={(range) => setPeriod({ type: 'custom', ...range })}
         />
       )}
-      <Row gap="xs" wrap>
+      <Row gap="xs">
         <PeriodNavigator period={period} today={today} onChange={setPeriod} />
         <CourtFilter courtId={courtId} onChange={setCourtId} />
       </Row>

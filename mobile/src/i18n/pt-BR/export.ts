@@ -39,7 +39,7 @@ export default {
     writing: 'Gravando o arquivo…',
   },
   done: 'Planilha gerada',
-  offline: 'A exportação precisa de conexão. Conecte-se à internet e tente de novo.',
+  offline: 'A exportação precisa de conexão com a internet.',
   tooManyBookings: 'São mais de 10.000 reservas, o limite de uma planilha.',
   fileName: {
     facility: 'quadrario-{{name}}-{{date}}',

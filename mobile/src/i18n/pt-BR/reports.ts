@@ -15,9 +15,10 @@ export default {
   },
   courtFilter: {
     title: 'Filtrar por quadra',
-    allChip: 'Quadra: todas',
+    chip: 'Quadras',
+    allShort: 'todas',
     all: 'Todas as quadras',
-    selected: 'Quadra: {{name}}',
+    label: 'Quadras: {{name}}',
     inactive: 'Desativada',
     deleted: 'Excluída',
   },
@@ -89,12 +90,12 @@ export default {
   },
   courts: {
     title: 'Por quadra',
-    explanation: 'Quanto cada quadra faturou e quanto do horário dela foi ocupado.',
+    explanation: 'O faturamento e a ocupação de cada quadra.',
     detail: 'Ocupação {{rate}}',
   },
   sports: {
     title: 'Por esporte',
-    explanation: 'Quanto cada esporte faturou e quanto do horário total ele ocupou.',
+    explanation: 'O faturamento de cada esporte e a parte do horário total que ele ocupou.',
     detail: 'Ocupação {{rate}} · {{duration}}',
   },
   customers: {
@@ -108,7 +109,7 @@ export default {
   },
   losses: {
     title: 'Faturamento perdido',
-    explanation: 'O valor dessas reservas, descontados os sinais que ficaram com você.',
+    explanation: 'O que esses horários teriam rendido, descontados os sinais que ficaram com você.',
     lateCancellations: 'Cancelamentos tardios',
     unpaidNoShows: 'Faltas não pagas',
     none: 'Nada perdido neste período',
@@ -119,7 +120,7 @@ export default {
     action: 'Abrir a agenda',
   },
   offline: {
-    message: 'Os relatórios precisam de conexão. Conecte-se à internet para ver seus números.',
+    message: 'Os relatórios precisam de conexão com a internet.',
     stale: 'Os relatórios precisam de conexão. Estes números podem estar desatualizados.',
   },
   error: {

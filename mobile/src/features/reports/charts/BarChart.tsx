@@ -8,7 +8,8 @@ import { ChartCanvas } from './ChartCanvas';
 import { fitTextCenter, getIndexAt } from './chartLayout';
 
 const VALUE_FONT_SIZE = 12;
-const VALUE_HEIGHT = 20;
+const VALUE_HEIGHT = 26;
+const VALUE_GAP = 6;
 const MAX_BAR_HEIGHT = 68;
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_WIDTH = 44;
@@ -64,7 +65,7 @@ export function BarChart({ bars, summary, selectedIndex, onSelect }: BarChartPro
               width,
               VALUE_FONT_SIZE,
             )}
-            y={VALUE_FONT_SIZE + 1}
+            y={VALUE_HEIGHT - VALUE_GAP}
             textAnchor="middle"
             fontFamily={fonts.semibold}
             fontSize={VALUE_FONT_SIZE}

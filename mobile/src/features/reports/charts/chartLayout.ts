@@ -1,7 +1,7 @@
 export const LABEL_FONT_SIZE = 11;
 /** Inter's digits are about this share of the font size wide. SVG text cannot be measured. */
 const CHARACTER_WIDTH_RATIO = 0.6;
-const MIN_LABEL_GAP = 5;
+const MIN_LABEL_GAP = 9;
 
 export function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
