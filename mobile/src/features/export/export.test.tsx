@@ -1,6 +1,7 @@
 import { act, renderHook, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Workbook, type Cell } from 'exceljs';
 
+import { getErrorCodeMessage } from '@/api';
 import type { ApiSchema } from '@/api/types';
 import { startApp, type TestApp } from '@test/app';
 import { buildBooking, buildCourt, buildCustomer, buildFacility } from '@test/builders';
@@ -158,7 +159,7 @@ describe('ExportScreen', () => {
 
     await userEvent.press(await screen.findByRole('button', { name: 'Exportar planilha' }));
 
-    expect(await screen.findByRole('alert')).toBeOnTheScreen();
+    expect(await screen.findByText(getErrorCodeMessage('internal_error'))).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Exportar planilha' })).toBeEnabled();
     expect(getSharedFiles(app)).toEqual([]);
   });

@@ -1,3 +1,5 @@
+import type * as Xlsx from 'xlsx';
+
 import { t } from '@/i18n';
 import type exportStrings from '@/i18n/pt-BR/export';
 
@@ -58,8 +60,8 @@ export async function writeWorkbook(
   sheets: readonly Sheet[],
   onProgress?: (builtShare: number) => void,
 ): Promise<Uint8Array> {
-  // Imported on first use, to keep the library's evaluation out of the app's start.
-  const { utils, write } = await import('xlsx');
+  // Loaded on first use, to keep the library's evaluation out of the app's start.
+  const { utils, write }: typeof Xlsx = require('xlsx');
   const workbook = utils.book_new();
   const totalRowCount = sheets.reduce((count, sheet) => count + sheet.rowBuilders.length, 0);
   let builtRowCount = 0;

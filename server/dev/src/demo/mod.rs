@@ -31,6 +31,10 @@ pub async fn seed_demo_facility(state: &AppState) -> anyhow::Result<()> {
     arena::create_price_rules(&mut transaction, &arena).await?;
     arena.customers = customers::create_customers(&mut transaction, random).await?;
     series_and_closure::create_series(&mut transaction, &arena).await?;
+    // Without statistics, PostgreSQL looks rows up by id through an index on the facility alone.
+    sqlx::query("ANALYZE customers, bookings")
+        .execute(transaction.connection())
+        .await?;
     let scripted_outcomes = bookings::create_bookings(&mut transaction, &arena, random).await?;
     series_and_closure::create_closure(&mut transaction, &arena).await?;
     outcomes::record_outcomes(&mut transaction, &arena, &scripted_outcomes, random).await?;
