@@ -35,3 +35,30 @@ test('a device with no cache says when the first sync fails, and recovers by its
 
   await expect(page.getByRole('tab', { name: 'Agenda' })).toBeVisible({ timeout: 30_000 });
 });
+
+test('going back from a deep link to the help leads a signed-out user to sign-in', async ({
+  page,
+}) => {
+  await page.goto('/help');
+
+  await page.getByRole('button', { name: 'Voltar' }).click();
+
+  await expect(page).toHaveURL(/\/sign-in$/);
+});
+
+test('losing access on an open screen raises no error', async ({ owner, page, signIn }) => {
+  const { name: facilityName } = await owner.createFacility();
+  await owner.createCourt();
+  await signIn(owner.email);
+  await page.getByRole('button', { name: 'Nova reserva' }).click();
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(error.message));
+  page.on('console', (message) => {
+    if (message.text().startsWith('Error')) errors.push(message.text());
+  });
+
+  await owner.send('POST', '/me/deletion', { facilityName });
+
+  await expect(page).toHaveURL(/\/deletion-pending$/);
+  expect(errors).toEqual([]);
+});

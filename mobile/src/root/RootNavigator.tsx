@@ -5,10 +5,11 @@ import { colors } from '@/constants/theme';
 import { AlertEffects } from '@/features/notifications/AlertEffects';
 import { useSession } from '@/session';
 import { useOptionalFacilityConfig } from '@/sync';
+import { HomePathContext } from '@/utils/homePathContext';
 
 import { getAccessStage } from './access';
 import { RouteErrorBoundary } from './RouteErrorBoundary';
-import { ROUTE_GROUPS } from './routes';
+import { getHomePath, ROUTE_GROUPS } from './routes';
 import { UnavailableScreen } from './UnavailableScreen';
 
 const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.page } };
@@ -19,7 +20,7 @@ export function RootNavigator(): ReactElement {
   if (stage === 'unavailable') return <UnavailableScreen />;
 
   return (
-    <>
+    <HomePathContext value={getHomePath(stage)}>
       <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={RouteErrorBoundary}>
         {ROUTE_GROUPS.map(({ stages, screens, modals = [] }) => (
           <Stack.Protected key={screens[0]} guard={stages.includes(stage)}>
@@ -34,6 +35,6 @@ export function RootNavigator(): ReactElement {
         ))}
       </Stack>
       {(stage === 'owner' || stage === 'manager') && <AlertEffects />}
-    </>
+    </HomePathContext>
   );
 }

@@ -11,7 +11,7 @@ export function UnavailableScreen(): ReactElement {
   const { t } = useTranslation('sync');
   const { status } = useSession();
   const { restoreSession, reloadMeSilently } = useSessionManager();
-  const { isOnline } = useConnectionStatus();
+  const connection = useConnectionStatus();
   const { mutate: loadAccount, isSuccess: isFinished } = useMutation({
     mutationFn: status === 'restoreFailed' ? restoreSession : reloadMeSilently,
   });
@@ -22,9 +22,11 @@ export function UnavailableScreen(): ReactElement {
     <Screen title={t('unavailable.screenTitle')} navigation="none">
       {isFinished ? (
         <ErrorState
-          offline={!isOnline}
+          offline={!connection.isOnline}
           title={t('unavailable.title')}
-          message={t(isOnline ? 'unavailable.message' : 'unavailable.offlineMessage')}
+          message={t(
+            connection.status === 'offline' ? 'unavailable.offlineMessage' : 'unavailable.message',
+          )}
           onRetry={() => loadAccount()}
         />
       ) : (

@@ -62,3 +62,14 @@ export const ROUTE_GROUPS: readonly RouteGroup[] = [
     screens: ['help/index', 'help/[guideId]', 'legal/[documentId]'],
   },
 ];
+
+const HOME_PATHS: Partial<Record<AccessStage, string>> = {
+  signedOut: '/sign-in',
+  deletionPending: '/deletion-pending',
+  invited: '/invitation',
+  withoutFacility: '/setup',
+};
+
+export function getHomePath(stage: AccessStage): string {
+  return HOME_PATHS[stage] ?? '/';
+}

@@ -8,7 +8,7 @@ import type { ScheduleLoader } from './scheduleLoader';
 /** Increment when a cached type changes; the old cache is then discarded and fetched again. */
 const STORED_CACHE: StoredValue = { name: 'cache', formatVersion: 1 };
 
-export const SAVE_THROTTLE_MS = 3000;
+export const SAVE_THROTTLE_MS = 5000;
 
 interface CachePersisterOptions {
   cache: FacilityCache;

@@ -113,7 +113,7 @@ describe('permission prompt', () => {
   it('explains the reason before the system asks', async () => {
     const options = { bookings, permission: 'undetermined' } as const;
     const { services } = await renderScreen(<AlertEffects />, options);
-    await screen.findByText('Quer ser avisado antes dos jogos?');
+    await screen.findByText('Quer um aviso antes dos jogos?');
     expect(services.systemNotifications.requestPermission).not.toHaveBeenCalled();
 
     await userEvent.press(screen.getByRole('button', { name: 'Ativar avisos' }));
@@ -124,11 +124,11 @@ describe('permission prompt', () => {
   it('waits for the first confirmed booking', async () => {
     const app = await renderScreen(<AlertEffects />, { permission: 'undetermined' });
     await act(() => syncApp(app));
-    expect(screen.queryByText('Quer ser avisado antes dos jogos?')).toBeNull();
+    expect(screen.queryByText('Quer um aviso antes dos jogos?')).toBeNull();
 
     app.backend.putRow('booking', buildBooking());
     await act(() => syncApp(app));
 
-    expect(await screen.findByText('Quer ser avisado antes dos jogos?')).toBeOnTheScreen();
+    expect(await screen.findByText('Quer um aviso antes dos jogos?')).toBeOnTheScreen();
   });
 });

@@ -28,7 +28,7 @@ it('names the customer, the court and the time', async () => {
   await renderScreen(<InboxScreen />, { notifications: [buildNotification()] });
 
   expect(screen.getByText('Marina Costa · Quadra 1')).toBeOnTheScreen();
-  expect(screen.getByText(/13\/01.* às 19:00/)).toBeOnTheScreen();
+  expect(screen.getByText('Hoje às 19:00 · por você')).toBeOnTheScreen();
 });
 
 it('shows a deleted customer as removed', async () => {

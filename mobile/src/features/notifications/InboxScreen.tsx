@@ -34,7 +34,8 @@ export function InboxScreen(): ReactElement {
   const { t } = useTranslation('notifications');
   const { facility } = useFacilityConfig();
   const notifications = useNotifications();
-  const today = toLocalDate(useNow(), facility.timezone);
+  const now = useNow();
+  const today = toLocalDate(now, facility.timezone);
   const refreshControl = useRefreshControl(useSyncNow());
   const insets = useSafeAreaInsets();
   const showToast = useToast();
@@ -73,7 +74,7 @@ export function InboxScreen(): ReactElement {
     }
     return (
       <ListGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-        <NotificationRow notification={item.notification} onPress={openNotification} />
+        <NotificationRow notification={item.notification} now={now} onPress={openNotification} />
       </ListGroupItem>
     );
   }

@@ -7,7 +7,7 @@ import { Column, IconTile, Row, Text, Touchable, type IconName } from '@/compone
 import { colors, radii, spacing, type Tone } from '@/constants/theme';
 import { useSession } from '@/session';
 import { useCustomer, useFacilityConfig } from '@/sync';
-import { formatTime, formatWeekdayDateTime } from '@/utils/time';
+import { formatRelativeDateTime, formatTime } from '@/utils/time';
 
 const TYPE_STYLES: Record<Notification['type'], { icon: IconName; tone: Tone }> = {
   new_booking: { icon: 'calendar-outline', tone: 'success' },
@@ -17,10 +17,15 @@ const TYPE_STYLES: Record<Notification['type'], { icon: IconName; tone: Tone }> 
 
 interface NotificationRowProps {
   notification: Notification;
+  now: Date;
   onPress(notification: Notification): void;
 }
 
-export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
+export function NotificationRow({
+  notification,
+  now,
+  onPress,
+}: NotificationRowProps): ReactElement {
   const { t } = useTranslation(['notifications', 'customers']);
   const { facility, courts, members } = useFacilityConfig();
   const { me } = useSession();
@@ -36,7 +41,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
     .join(' · ');
   const actorName = members.find((member) => member.userId === actorId)?.name;
   const details = [
-    startsAt && formatWeekdayDateTime(startsAt, facility.timezone),
+    startsAt && formatRelativeDateTime(startsAt, now, facility.timezone),
     actorId === me?.user.id ? t('bySelf') : actorName && t('byActor', { name: actorName }),
   ]
     .filter(Boolean)

@@ -25,7 +25,7 @@ export default {
     body: '{{customer}}, {{date}}. Conforme a agenda de {{syncedAt}}.',
   },
   permission: {
-    promptTitle: 'Quer ser avisado antes dos jogos?',
+    promptTitle: 'Quer um aviso antes dos jogos?',
     promptMessage:
       'O Quadrário lembra você das reservas confirmadas e avisa quando a equipe marca ou cancela um horário.',
     allow: 'Ativar avisos',
@@ -37,7 +37,7 @@ export default {
   },
   settings: {
     title: 'Notificações',
-    typesTitle: 'Quero ser avisado de',
+    typesTitle: 'Receber avisos de',
     newBooking: 'Novas reservas',
     newBookingHint: 'Quando alguém da equipe marca um horário',
     cancellation: 'Cancelamentos',
