@@ -19,6 +19,8 @@ interface ChipProps {
   trailingIcon?: IconName;
   role?: 'button' | 'radio' | 'checkbox';
   'aria-label'?: string;
+  /** For a chip whose width is set by a grid: large text shrinks instead of being cut. */
+  adjustsFontSizeToFit?: boolean;
   style?: TouchableProps['style'];
 }
 
@@ -31,6 +33,7 @@ export function Chip({
   trailingIcon,
   role = 'button',
   'aria-label': ariaLabel = label,
+  adjustsFontSizeToFit,
   style,
 }: ChipProps): ReactElement {
   const enabledColor: ColorName = selected ? 'primaryDark' : 'text';
@@ -51,6 +54,7 @@ export function Chip({
         weight={selected ? 'semibold' : 'medium'}
         color={color}
         numberOfLines={1}
+        adjustsFontSizeToFit={adjustsFontSizeToFit}
         style={styles.label}
       >
         {label}

@@ -30,6 +30,7 @@ export function WeekdayPicker({
           aria-label={getWeekdayName(weekday, 'long')}
           selected={values.includes(weekday)}
           onPress={() => onChange(toggleValue(values, weekday).sort((a, b) => a - b))}
+          adjustsFontSizeToFit
           style={styles.day}
         />
       ))}

@@ -13,23 +13,33 @@ export interface FieldProps {
   hint?: string;
 }
 
+interface FieldLayoutProps extends FieldProps {
+  children: ReactNode;
+  /** `top` keeps the error in view when the control is taller than a small screen. */
+  messagePosition?: 'top' | 'bottom';
+}
+
 export function Field({
   label,
   error,
   hint,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+  messagePosition = 'bottom',
+}: FieldLayoutProps): ReactElement {
+  const message = error ? (
+    <Text variant="secondary" color="danger" weight="medium" role="alert" aria-live="polite">
+      {error}
+    </Text>
+  ) : (
+    hint !== undefined && <Text variant="secondary">{hint}</Text>
+  );
+
   return (
     <Column gap="sm" style={styles.field}>
       <Text variant="overline">{label}</Text>
+      {messagePosition === 'top' && message}
       {children}
-      {error ? (
-        <Text variant="secondary" color="danger" weight="medium" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      ) : (
-        hint !== undefined && <Text variant="secondary">{hint}</Text>
-      )}
+      {messagePosition === 'bottom' && message}
     </Column>
   );
 }

@@ -78,7 +78,7 @@ function MountedSheet({ isOpen, onClose, title, children, footer }: SheetProps):
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >
             <Row justify="space-between" style={styles.header}>
-              <Text variant="heading" role="heading">
+              <Text variant="heading" role="heading" numberOfLines={2}>
                 {title}
               </Text>
               <IconButton

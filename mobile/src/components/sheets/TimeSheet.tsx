@@ -35,6 +35,7 @@ export function TimeGrid({
             label={time}
             selected={time === value}
             disabled={disabledOptions.includes(time)}
+            adjustsFontSizeToFit
             style={styles.chip}
             onPress={() => onSelect(time)}
           />

@@ -30,7 +30,7 @@ export function SportsField({
 
   return (
     <>
-      <Field label={t('editor.sports')} error={fieldState.error?.message}>
+      <Field label={t('editor.sports')} error={fieldState.error?.message} messagePosition="top">
         <Row wrap role="group" aria-label={t('editor.sports')}>
           {offeredSports.map((sport) => (
             <Chip

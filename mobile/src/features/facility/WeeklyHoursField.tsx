@@ -43,7 +43,7 @@ export function WeeklyHoursField({ days, error, onChange }: WeeklyHoursFieldProp
   const [expandedWeekday, setExpandedWeekday] = useState<number | null>(null);
 
   return (
-    <Field label={t('hours.title')} hint={t('hours.hint')} error={error}>
+    <Field label={t('hours.title')} hint={t('hours.hint')} error={error} messagePosition="top">
       <ListGroup>
         {days.map((day) => {
           const isExpanded = day.weekday === expandedWeekday;

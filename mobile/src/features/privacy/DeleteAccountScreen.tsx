@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { getErrorMessage, useApi } from '@/api';
 import {
@@ -30,12 +31,14 @@ function OwnerDeletion(): ReactElement {
   const api = useApi();
   const { reloadMe } = useSession();
   const { name } = useFacilityConfig().facility;
+  const nameInput = useRef<TextInput>(null);
   const [typedName, setTypedName] = useState('');
   const [nameError, setNameError] = useState<string>();
 
   async function deleteFacility(): Promise<void> {
     if (normalizeSearchText(typedName) !== normalizeSearchText(name)) {
       setNameError(t('deletion.facilityNameMismatch', { name }));
+      nameInput.current?.focus();
       return;
     }
     await api.post('/me/deletion', { body: { facilityName: name } });
@@ -51,6 +54,7 @@ function OwnerDeletion(): ReactElement {
         onPress={() => router.push('/export')}
       />
       <TextField
+        ref={nameInput}
         label={t('deletion.facilityName')}
         hint={t('deletion.facilityNameHint', { name })}
         error={nameError}

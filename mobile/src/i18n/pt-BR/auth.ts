@@ -17,7 +17,7 @@ export default {
     heading: 'Confira seu e-mail',
     sentTo: 'Enviamos um código de 6 dígitos para',
     label: 'Código de 6 dígitos',
-    validity: 'Ele vale por 10 minutos. Se não chegar, olhe o spam.',
+    validity: 'Vale por 10 minutos. Confira também o spam.',
     verifying: 'Conferindo o código…',
     resend: 'Reenviar código',
     resendIn: 'Você pode pedir outro código em {{seconds}} s.',

@@ -68,12 +68,12 @@ export default {
       title: 'Mensalistas',
       summary: 'O mesmo horário, toda semana.',
       steps: [
-        'Ao fazer uma reserva, toque em Repetir e escolha semanal ou quinzenal.',
+        'Ao fazer uma reserva, toque em Repetir e escolha toda semana ou a cada 2 semanas.',
         'Confira as datas. As que já estiverem ocupadas são puladas.',
         'Ao editar ou cancelar um jogo, escolha entre só esta reserva ou esta e as próximas.',
         'Em Mais, Mensalistas, veja o total de cada um e receba o mês de uma vez.',
       ],
-      tip: 'Sem data de término, o horário fica garantido até você encerrar.',
+      tip: 'Sem data final, o horário fica garantido até você encerrar.',
     },
     closures: {
       title: 'Bloquear horários',
