@@ -99,7 +99,7 @@ test('long names', async ({ page, context, owner, signIn, setTime }) => {
   await captureWithText(page, /^Reserva criada/, 'booking-cancelled');
   await page.goto(`/bookings/${ended.id}`);
   await captureWithText(page, /^Reserva criada/, 'booking-ended');
-  await getButton(page, 'Receber uma parte').click();
+  await getButton(page, 'Receber parte').click();
   await page.getByRole('radio', { name: /^Metade/ }).click();
   await captureScreen(page, 'booking-payment');
   await getButton(page, 'Fechar').click();

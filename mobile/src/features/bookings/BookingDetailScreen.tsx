@@ -29,6 +29,7 @@ import { isActiveBooking } from './bookingRules';
 import { BookingStatusActions } from './BookingStatusActions';
 import type { BookingQuery, LoadedBooking } from './useBooking';
 import { useBookingActions } from './useBookingActions';
+import { useTapLock } from './useTapLock';
 
 function openEditorWithCopy({ customerId, courtId, sport, startsAt, endsAt }: LoadedBooking): void {
   const durationMinutes = countMinutesBetween(startsAt, endsAt);
@@ -49,8 +50,10 @@ function BookingDetail({ booking, query }: BookingDetailProps): ReactElement {
   const goBack = useGoBack();
   const customer = useCustomer(booking.customerId);
   const [paymentMethod] = usePaymentMethod();
+  const { lockStyle, lockTaps } = useTapLock();
   const actions = useBookingActions(booking, paymentMethod, (action) => {
     if (action === 'delete') goBack();
+    else lockTaps();
   });
   const isActive = isActiveBooking(booking);
   const canDelete = isOwner && booking.paidCents === 0 && !booking.payments?.length;
@@ -78,7 +81,11 @@ function BookingDetail({ booking, query }: BookingDetailProps): ReactElement {
       actions={isActive ? editButton : undefined}
       banner={<ConnectionBanner />}
       footer={
-        isActive ? <BookingStatusActions booking={booking} actions={actions} /> : bookAgainButton
+        isActive ? (
+          <BookingStatusActions booking={booking} actions={actions} style={lockStyle} />
+        ) : (
+          bookAgainButton
+        )
       }
       onRefresh={query.refetch}
     >

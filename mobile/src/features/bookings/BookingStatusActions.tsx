@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import type { Booking } from '@/api/types';
 import { Button, Column, Row, Text } from '@/components';
@@ -15,12 +15,14 @@ import type { BookingActions } from './useBookingActions';
 interface BookingStatusActionsProps {
   booking: Booking;
   actions: BookingActions;
+  style: ViewStyle;
 }
 
 /** The status changes of a pending or confirmed booking. */
 export function BookingStatusActions({
   booking,
   actions,
+  style,
 }: BookingStatusActionsProps): ReactElement {
   const { t } = useTranslation('bookings');
   const now = useNow();
@@ -28,7 +30,7 @@ export function BookingStatusActions({
   const canCollect = isStarted && getBalanceCents(booking) > 0;
 
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={style}>
       {isAwaitingOutcome(booking, now) && (
         <Text variant="bodyStrong" align="center">
           {t('detail.outcomeQuestion')}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Avatar, Column, Icon, IconTile, Row, Text } from '@/components';
 import { useToday } from '@/features/calendar/useToday';
@@ -8,6 +8,9 @@ import { formatPhone } from '@/utils/phone';
 
 import { getCustomerName } from './customerName';
 import { type CustomerIncidents, hasCustomerWarning } from './warningRule';
+
+/** On a narrower screen, or with larger text, the name and phone need the avatar's space. */
+const MIN_WIDTH_FOR_AVATAR = 360;
 
 interface CustomerIdentityProps {
   /** Undefined for a deleted customer. */
@@ -27,13 +30,16 @@ export function CustomerIdentity({
 }: CustomerIdentityProps): ReactElement {
   const { t } = useTranslation('customers');
   const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForAvatar = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
+  const avatar = customer ? (
+    <Avatar name={customer.name} />
+  ) : (
+    <IconTile icon="person-outline" tone="neutral" />
+  );
   return (
     <Row gap="md">
-      {customer ? (
-        <Avatar name={customer.name} />
-      ) : (
-        <IconTile icon="person-outline" tone="neutral" />
-      )}
+      {hasRoomForAvatar && avatar}
       <Column gap="none" flex>
         <Row gap="xs">
           <Text variant="bodyStrong" numberOfLines={nameLineCount} style={styles.name}>

@@ -32,7 +32,7 @@ export function BookingPayments({ booking, actions }: BookingPaymentsProps): Rea
   return (
     <>
       <Row justify="space-between" wrap>
-        <Column gap="none">
+        <Column gap="none" style={styles.amount}>
           <Text
             variant="heading"
             tabular
@@ -49,6 +49,7 @@ export function BookingPayments({ booking, actions }: BookingPaymentsProps): Rea
             variant="tinted"
             size="small"
             label={t('markPaid')}
+            style={styles.action}
           />
         )}
         {!hasBalance && !isCancelled && <Icon name="checkmark-circle" size={28} color="primary" />}
@@ -59,12 +60,13 @@ export function BookingPayments({ booking, actions }: BookingPaymentsProps): Rea
             variant="neutral"
             size="small"
             label={t('refund')}
+            style={styles.action}
           />
         )}
       </Row>
       {hasBalance && (
         <Row justify="space-between" wrap>
-          <PaymentMethodChip />
+          <PaymentMethodChip compact />
           <Button
             variant="text"
             size="small"
@@ -83,5 +85,8 @@ export function BookingPayments({ booking, actions }: BookingPaymentsProps): Rea
 }
 
 const styles = StyleSheet.create({
+  // The amount takes the spare width; a button that wraps to its own line fills it.
+  amount: { flexGrow: 100 },
+  action: { flexGrow: 1 },
   waived: { color: colors.textSecondary, textDecorationLine: 'line-through' },
 });

@@ -7,14 +7,16 @@ import { getPaymentMethodLabel, PAYMENT_METHOD_OPTIONS } from './paymentMethods'
 import { usePaymentMethod } from './usePaymentMethod';
 
 /** Shows and changes the method that one-tap payments record. */
-export function PaymentMethodChip(): ReactElement {
+export function PaymentMethodChip({ compact = false }: { compact?: boolean }): ReactElement {
   const { t } = useTranslation('payments');
   const [method, setMethod] = usePaymentMethod();
   const sheet = useDisclosure();
   return (
     <>
       <Chip
-        label={t('receiveWith', { method: getPaymentMethodLabel(method) })}
+        label={t(compact ? 'methodValue' : 'receiveWith', {
+          method: getPaymentMethodLabel(method),
+        })}
         trailingIcon="chevron-down"
         onPress={sheet.open}
       />

@@ -9,6 +9,7 @@ import { EmptyState, SectionTitle, useDisclosure, useRefreshControl } from '@/co
 import { spacing } from '@/constants/theme';
 import { BookingPagesStatus } from '@/features/bookings/BookingPagesStatus';
 import { listPagedBookings, loadNextPage } from '@/features/bookings/useBookingPages';
+import { useTapLock } from '@/features/bookings/useTapLock';
 import { useToday } from '@/features/calendar/useToday';
 import { BookingMessageSheet } from '@/features/messages/BookingMessageSheet';
 import { useCustomersById } from '@/sync';
@@ -17,7 +18,6 @@ import { formatRelativeDate } from '@/utils/time';
 import { TaskCard } from './TaskCard';
 import { buildTaskRows, type TaskRow, type TaskType } from './taskRows';
 import { useCompleteDay } from './useCompleteDay';
-import { useTapLock } from './useTapLock';
 import { type TaskQuery, useRemoveTasks } from './useTasks';
 
 export function TaskList({ type, query }: { type: TaskType; query: TaskQuery }): ReactElement {
@@ -27,7 +27,7 @@ export function TaskList({ type, query }: { type: TaskType; query: TaskQuery }):
   const completeDay = useCompleteDay(query);
   const refreshControl = useRefreshControl(query.refetch);
   const removeTasks = useRemoveTasks(type);
-  const { isLocked, lockTaps } = useTapLock();
+  const { lockStyle, lockTaps } = useTapLock();
   const messageSheet = useDisclosure();
   const [messageBooking, setMessageBooking] = useState<Booking>();
   const messageCustomer = messageBooking && customersById.get(messageBooking.customerId);
@@ -60,7 +60,7 @@ export function TaskList({ type, query }: { type: TaskType; query: TaskQuery }):
   }
 
   return (
-    <View style={[styles.container, isLocked && styles.locked]}>
+    <View style={[styles.container, lockStyle]}>
       <FlashList
         {...refreshControl}
         data={buildTaskRows(listPagedBookings(query.data))}
@@ -100,7 +100,6 @@ export function TaskList({ type, query }: { type: TaskType; query: TaskQuery }):
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  locked: { pointerEvents: 'none' },
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   dayHeading: { paddingBottom: spacing.sm },
 });
