@@ -30,7 +30,7 @@ describe('customer editor', () => {
     await userEvent.paste(screen.getByLabelText('Observações'), 'Traz a própria raquete');
     await pressSave();
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/conex|internet/);
+    expect(await screen.findByText(/Esta ação precisa de conexão/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Observações')).toHaveDisplayValue('Traz a própria raquete');
   });
 
