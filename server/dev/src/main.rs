@@ -131,6 +131,7 @@ async fn serve(
         application::serve(&state, listener, app_factory),
         jobs::run_until_shutdown(&state),
     );
+    state.pool.close().await;
     served
 }
 

@@ -2,7 +2,7 @@ use chrono::TimeDelta;
 use serde_json::json;
 use uuid::Uuid;
 
-use crate::builders::{TestFacility, build_facility, collect_field, spawn_facility};
+use crate::builders::{TestFacility, build_facility, collect_field, merge, spawn_facility};
 use crate::support::{TestApp, TestUser};
 
 const MANAGER_EMAIL: &str = "bia@example.com";
@@ -33,6 +33,18 @@ async fn fill_facility(app: &TestApp, facility: &TestFacility) -> TestUser {
     let booking = facility.create_confirmed_booking("10:00", "11:00").await;
     facility.create_payment(&booking, 5_000).await;
     facility.create_block("12:00", "13:00").await;
+    let series = facility.build_booking("14:00", "15:00", json!({ "endDate": "2026-03-16" }));
+    owner
+        .post("/booking-series", series)
+        .await
+        .expect_status(201);
+    let closure = json!({ "courtIds": [facility.court["id"]], "reason": "Chuva" });
+    let closure = merge(facility.build_block("14:00", "16:00"), closure);
+    owner
+        .post("/court-closures", closure)
+        .await
+        .expect_status(201);
+    facility.create_price_rule(json!({})).await;
     facility.delete_default_price_rule().await;
     app.push_sender.set_refusing(true);
     app.run_jobs().await;

@@ -106,6 +106,20 @@ async fn stream_ends_when_its_token_expires() {
 }
 
 #[actix_web::test]
+async fn idle_stream_ends_when_its_token_expires() {
+    let (app, facility) = spawn_facility().await;
+    let tokens = app.start_session(&facility.owner.email).await;
+    let client = app
+        .anonymous()
+        .with_token(tokens["accessToken"].as_str().unwrap());
+    app.clock
+        .advance(TimeDelta::minutes(15) - TimeDelta::milliseconds(1));
+
+    // Reads the whole body, so it returns only when the stream has ended.
+    client.get("/events").await.expect_status(200);
+}
+
+#[actix_web::test]
 async fn streams_are_limited_per_facility() {
     let app = TestApp::spawn_with(&[("MAX_STREAMS_PER_FACILITY", "1")]).await;
     let facility = TestFacility::create(&app).await;
