@@ -13,7 +13,7 @@ test.describe('demo arena', () => {
     await page.getByText('6 mensalistas').waitFor();
     await captureScreen(page, 'series-list');
 
-    await page.getByRole('button', { name: /Veteranos.*a cada 2 semanas/ }).click();
+    await page.getByRole('button', { name: /Veteranos.*quinzenal/ }).click();
     await page.getByText(/por jogo/).waitFor();
     await captureScreen(page, 'series-detail');
 
@@ -42,14 +42,14 @@ test('creating a series', async ({ page, owner, signIn }) => {
   await getFreeSlot(page, '10:00').click();
   await pickCustomer(page, 'Ana Lima');
   await page.getByRole('button', { name: /^Repetir/ }).click();
-  await page.getByRole('radio', { name: 'Toda semana' }).click();
+  await page.getByRole('radio', { name: 'Semanal' }).click();
   await page.getByRole('radio', { name: '8 jogos' }).click();
-  await page.getByRole('button', { name: 'Pronto' }).hover();
+  await expect(page.getByRole('button', { name: 'Pronto' })).toBeInViewport();
   await captureScreen(page, 'series-repeat');
 
   await page.getByRole('button', { name: 'Pronto' }).click();
   await saveBooking(page);
-  await page.getByRole('button', { name: 'Escolher outro horário' }).hover();
+  await expect(page.getByRole('button', { name: 'Escolher outro horário' })).toBeInViewport();
   await captureScreen(page, 'series-conflicts');
 });
 
@@ -87,6 +87,6 @@ test('changing a series', async ({ page, owner, signIn }) => {
   await page.getByRole('button', { name: 'Mudar dia, horário ou quadra' }).click();
   await page.getByRole('radio', { name: '2h', exact: true }).click();
   await saveBooking(page);
-  await page.getByRole('button', { name: /^Esta e as próximas/ }).hover();
+  await expect(page.getByRole('button', { name: /^Esta e as próximas/ })).toBeInViewport();
   await captureScreen(page, 'series-scope');
 });

@@ -16,7 +16,7 @@ test('a weekly series skips a taken date, and its month is received at once', as
   await getFreeSlot(page, '10:00').click();
   await pickCustomer(page, 'Ana Lima');
   await page.getByRole('button', { name: /^Repetir/ }).click();
-  await page.getByRole('radio', { name: 'Toda semana' }).click();
+  await page.getByRole('radio', { name: 'Semanal' }).click();
   await page.getByRole('button', { name: 'Pronto' }).click();
   await saveBooking(page);
   await expect(page.getByText('20/01/2027', { exact: true })).toBeVisible();

@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   Button,
@@ -76,7 +75,6 @@ function AvailabilitySearch({
   const staleDataNotice = useStaleDataNotice();
   const { shareText } = useMessaging();
   const refreshControl = useRefreshControl(useSyncNow());
-  const insets = useSafeAreaInsets();
 
   const daySlots = schedule ? findAvailability(config, { ...filters, allocations, now }) : [];
   const slots = daySlots.filter((slot) => dayPart === 'all' || slot.dayPart === dayPart);
@@ -153,10 +151,7 @@ function AvailabilitySearch({
         keyExtractor={(slot) => String(slot.start)}
         // A changed filter replaces the rows, and the filters above them must stay in view.
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={[
-          styles.list,
-          slots.length === 0 && { paddingBottom: spacing.lg + insets.bottom },
-        ]}
+        contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Column gap="lg" style={styles.header}>
             <AvailabilityFilters

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text, Touchable } from '@/components';
+import { Icon, Text, Touchable } from '@/components';
 import { colors, radii, spacing, TOUCH_TARGET } from '@/constants/theme';
 import { formatTime, formatTimeRange } from '@/utils/time';
 
@@ -41,12 +41,15 @@ export function SlotRow({ slot, timezone, onBook }: SlotRowProps): ReactElement 
             style={styles.offer}
             onPress={() => onBook(courtId)}
           >
-            <Text variant="label" color="primaryDark" numberOfLines={1}>
-              {courtName}
-            </Text>
-            <Text variant="caption" color="primaryDark" tabular>
-              {formatOfferPrice(priceCents)}
-            </Text>
+            <View style={styles.offerText}>
+              <Text variant="label" color="primaryDark" numberOfLines={1}>
+                {courtName}
+              </Text>
+              <Text variant="caption" color="primaryDark" tabular>
+                {formatOfferPrice(priceCents)}
+              </Text>
+            </View>
+            <Icon name="add-circle" size={20} />
           </Touchable>
         ))}
       </View>
@@ -58,12 +61,15 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, padding: spacing.md },
   time: { minHeight: TOUCH_TARGET, minWidth: 60, justifyContent: 'center' },
   offers: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  offerText: { flex: 1 },
   offer: {
     minHeight: TOUCH_TARGET,
-    minWidth: 80,
-    maxWidth: '100%',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    flexGrow: 1,
+    flexBasis: 112,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.input,
     backgroundColor: colors.primaryTint,
   },

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Booking } from '@/api/types';
-import { Avatar, Badge, Banner, ListGroup, ListRow, Section } from '@/components';
+import { Avatar, Banner, ListGroup, ListRow, Section } from '@/components';
 import { useCourtName } from '@/features/bookings/useCourtName';
 import { getCustomerName } from '@/features/customers/customerName';
 import { useCustomersById, useFacilityConfig } from '@/sync';
 import { formatMoney } from '@/utils/money';
-import { formatDayMonth, formatTimeRange } from '@/utils/time';
+
+import { formatBookingSlot } from './closureNotices';
 
 export function AffectedBookings({ bookings }: { bookings: readonly Booking[] }): ReactElement {
   const { t } = useTranslation('closures');
@@ -23,20 +24,16 @@ export function AffectedBookings({ bookings }: { bookings: readonly Booking[] })
         <ListGroup>
           {bookings.map((booking) => {
             const name = getCustomerName(customersById.get(booking.customerId));
+            const slot = formatBookingSlot(booking, getCourtName(booking.courtId), timezone);
             return (
               <ListRow
                 key={booking.id}
                 leading={<Avatar name={name} size={36} />}
                 title={name}
-                subtitle={[
-                  formatDayMonth(booking.businessDate),
-                  formatTimeRange(booking.startsAt, booking.endsAt, timezone),
-                  getCourtName(booking.courtId),
-                ].join(' · ')}
-                trailing={
-                  booking.paidCents > 0 && (
-                    <Badge tone="warning" label={formatMoney(booking.paidCents)} />
-                  )
+                subtitle={
+                  booking.paidCents > 0
+                    ? `${slot}\n${t('deposit.paid', { amount: formatMoney(booking.paidCents) })}`
+                    : slot
                 }
               />
             );

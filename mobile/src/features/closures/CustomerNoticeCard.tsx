@@ -8,9 +8,8 @@ import { CustomerIdentity } from '@/features/customers/CustomerIdentity';
 import { useMessaging } from '@/features/messages/useMessaging';
 import { useCustomer, useFacilityConfig } from '@/sync';
 import { formatMoney } from '@/utils/money';
-import { formatDayMonth, formatTimeRange } from '@/utils/time';
 
-import { buildNoticeMessage, type CustomerNotice } from './closureNotices';
+import { buildNoticeMessage, type CustomerNotice, formatBookingSlot } from './closureNotices';
 import { useMarkNotified } from './closureQueries';
 
 interface CustomerNoticeCardProps {
@@ -46,15 +45,11 @@ export function CustomerNoticeCard({ closure, notice }: CustomerNoticeCardProps)
   return (
     <Card>
       <CustomerIdentity customer={customer} />
-      <Row justify="space-between" wrap>
-        <Column gap="xs">
+      <Row>
+        <Column gap="xs" flex>
           {notice.bookings.map((booking) => (
             <Text key={booking.id} variant="secondary" tabular>
-              {[
-                formatDayMonth(booking.businessDate),
-                formatTimeRange(booking.startsAt, booking.endsAt, facility.timezone),
-                getCourtName(booking.courtId),
-              ].join(' · ')}
+              {formatBookingSlot(booking, getCourtName(booking.courtId), facility.timezone)}
             </Text>
           ))}
           {refundedCents > 0 && (

@@ -42,7 +42,7 @@ export function NewClosureScreen(): ReactElement {
   const [id] = useState(createId);
   const activeCourts = listActiveCourts(courts);
 
-  const { control, formState, handleSubmit } = useForm<ClosureValues>({
+  const form = useForm<ClosureValues>({
     resolver: valibotResolver(closureSchema),
     mode: 'onChange',
     defaultValues: {
@@ -52,6 +52,7 @@ export function NewClosureScreen(): ReactElement {
       depositOutcome: 'refunded',
     },
   });
+  const { control, formState, handleSubmit } = form;
   const allowExit = useDiscardGuard(formState.isDirty);
   const courtIds = useController({ control, name: 'courtIds' });
   const period = useController({ control, name: 'period' });
@@ -132,7 +133,7 @@ export function NewClosureScreen(): ReactElement {
         />
       }
     >
-      <ReasonField control={control} />
+      <ReasonField form={form} />
       <Field label={t('form.courts')} error={courtIds.fieldState.error?.message}>
         <MultiChipGroup
           aria-label={t('form.courts')}

@@ -1,8 +1,8 @@
-import type { ApiSchema } from '@/api/types';
+import type { ApiSchema, Booking } from '@/api/types';
 import { getGreeting } from '@/features/messages/bookingMessages';
 import { t } from '@/i18n';
 import { formatMoney } from '@/utils/money';
-import { formatTimeRange, formatWeekdayDate } from '@/utils/time';
+import { formatDayMonth, formatTimeRange, formatWeekdayDate } from '@/utils/time';
 
 type CancelledBooking = ApiSchema<'CancelledBooking'>;
 
@@ -31,6 +31,12 @@ export function groupNotices(bookings: readonly CancelledBooking[]): CustomerNot
     notices.set(customerId, notice);
   }
   return [...notices.values()];
+}
+
+/** `'13/01 · 19:00–20:00 · Areia 1'` */
+export function formatBookingSlot(booking: Booking, courtName: string, timezone: string): string {
+  const timeRange = formatTimeRange(booking.startsAt, booking.endsAt, timezone);
+  return `${formatDayMonth(booking.businessDate)} · ${timeRange} · ${courtName}`;
 }
 
 interface NoticeMessageInput {

@@ -40,9 +40,9 @@ export function RepeatField({ value, onChange, startDate }: RepeatFieldProps): R
   function formatValue(): string {
     if (!value) return t('repeat.none');
     const frequency = t(value.intervalWeeks === 1 ? 'repeat.weekly' : 'repeat.fortnightly');
-    return value.endDate
-      ? t('repeat.until', { frequency, date: formatDate(value.endDate) })
-      : frequency;
+    if (!value.endDate) return frequency;
+    const count = countOccurrences(startDate, value.intervalWeeks, value.endDate);
+    return t('repeat.finite', { frequency, games: t('gameCount', { count }) });
   }
 
   return (

@@ -19,7 +19,7 @@ import { useCourtName } from '@/features/bookings/useCourtName';
 import { getCustomerName } from '@/features/customers/customerName';
 import { useCustomer, useFacilityConfig } from '@/sync';
 import { formatMoney } from '@/utils/money';
-import { formatDate, type LocalDate } from '@/utils/time';
+import { formatDayMonth, type LocalDate } from '@/utils/time';
 
 import { formatSeriesSchedule } from './recurrence';
 
@@ -37,7 +37,7 @@ export function SeriesCard({ summary, month, isPaying, onPay }: SeriesCardProps)
   const { series, nextBooking, gameCount, totalCents, balanceCents } = summary;
   const name = getCustomerName(useCustomer(series.customerId));
   const nextGame = nextBooking
-    ? t('nextGame', { date: formatDate(nextBooking.businessDate) })
+    ? t('nextGame', { date: formatDayMonth(nextBooking.businessDate) })
     : t('ended');
 
   return (

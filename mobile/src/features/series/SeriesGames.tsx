@@ -65,12 +65,17 @@ export function SeriesGames({ detail, month }: SeriesGamesProps): ReactElement {
 function GameRow({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation('series');
   const { timezone } = useFacilityConfig().facility;
+  const timeRange = formatTimeRange(booking.startsAt, booking.endsAt, timezone);
   const isCancelled = booking.status === 'cancelled';
 
   return (
     <ListRow
       title={formatWeekdayDate(booking.businessDate, 'short')}
-      subtitle={`${formatTimeRange(booking.startsAt, booking.endsAt, timezone)} · ${getStatusLabel(booking.status)}`}
+      subtitle={
+        booking.status === 'confirmed'
+          ? timeRange
+          : `${timeRange} · ${getStatusLabel(booking.status)}`
+      }
       onPress={() => router.push(`/bookings/${booking.id}`)}
       trailing={
         !isCancelled && (

@@ -16,7 +16,7 @@ describe('formatFrequency', () => {
   it.each([
     ['2027-01-14', 1, 'Toda quinta'],
     ['2027-01-16', 1, 'Todo sábado'],
-    ['2027-01-14', 2, 'Quinta, a cada 2 semanas'],
+    ['2027-01-14', 2, 'Quinta, quinzenal'],
   ])('describes %s every %d weeks', (date, intervalWeeks, expected) => {
     expect(formatFrequency(date, intervalWeeks)).toBe(expected);
   });

@@ -32,7 +32,7 @@ export function countOccurrences(
   return Math.max(0, Math.floor(countDaysBetween(startDate, endDate) / (7 * intervalWeeks)) + 1);
 }
 
-/** `'Toda quinta'` or `'Quinta, a cada 2 semanas'` */
+/** `'Toda quinta'` or `'Quinta, quinzenal'` */
 export function formatFrequency(date: LocalDate, intervalWeeks: number): string {
   const weekday = getWeekday(date);
   return intervalWeeks === 1

@@ -18,7 +18,7 @@ export default {
   closed: { title: 'Fechado neste dia', message: 'Seu espaço não abre nesse dia da semana.' },
   full: {
     title: 'Nenhum horário livre',
-    message: 'Tente outra duração, outro período ou outro dia.',
+    message: 'Tente outra duração ou outro dia.',
   },
   showNextDay: 'Ver o dia seguinte',
   notCached: {

@@ -56,7 +56,11 @@ export default {
     noCourtsTitle: 'Nenhuma quadra ativa',
     noCourtsMessage: 'Só dá para fechar quadras que estão ativas.',
   },
-  deposit: { refunded: 'Devolver {{amount}}', kept: '{{amount}} ficou com você' },
+  deposit: {
+    paid: 'Já pagou {{amount}}',
+    refunded: 'Devolver {{amount}}',
+    kept: '{{amount}} ficou com você',
+  },
   detail: {
     title: 'Fechamento',
     customers: 'Clientes avisados: {{notifiedCount}} de {{totalCount}}',
