@@ -40,3 +40,6 @@ pub async fn seed_demo_facility(state: &AppState) -> anyhow::Result<()> {
     outcomes::record_outcomes(&mut transaction, &arena, &scripted_outcomes, random).await?;
     Ok(transaction.commit().await?)
 }
+
+#[cfg(test)]
+mod tests;
