@@ -72,6 +72,6 @@ test('a removed manager loses access', async ({ page, owner, signIn }) => {
   await page.getByRole('button', { name: 'Remover da equipe' }).click();
   await pressDialogButton(page, 'Remover da equipe');
 
-  await expect(page.getByText('Acesso removido.')).toBeVisible();
+  await expect(page.getByText('Acesso removido')).toBeVisible();
   await expect(manager.getSchedule()).rejects.toThrow('membership_required');
 });

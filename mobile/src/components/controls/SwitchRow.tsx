@@ -11,7 +11,7 @@ const THUMB_SIZE = 24;
 const THUMB_MARGIN = 2;
 
 /** The drawing of a switch. The pressable around it carries the role and the state. */
-export function SwitchIndicator({ value }: { value: boolean }): ReactElement {
+function SwitchIndicator({ value }: { value: boolean }): ReactElement {
   const thumbOffset = value ? TRACK_WIDTH - THUMB_SIZE - 2 * THUMB_MARGIN : 0;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(thumbOffset, { duration: durations.feedback }) }],

@@ -41,7 +41,11 @@ export function Banner({
       style={[styles.banner, styles[variant], { backgroundColor: tones[tone].fill }]}
     >
       <Icon name={icon} size={18} tone={tone} />
-      <Text variant="secondary" tone={tone} style={styles.message}>
+      <Text
+        variant={variant === 'compact' ? 'caption' : 'secondary'}
+        tone={tone}
+        style={styles.message}
+      >
         {title ? (
           <Text variant="label" tone={tone}>
             {title}

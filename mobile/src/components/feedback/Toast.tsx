@@ -1,27 +1,12 @@
-import {
-  createContext,
-  use,
-  useCallback,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
-import {
-  colors,
-  durations,
-  radii,
-  shadows,
-  spacing,
-  TAB_BAR_HEIGHT,
-  TOUCH_TARGET,
-} from '@/constants/theme';
+import { colors, durations, radii, shadows, spacing, TOUCH_TARGET } from '@/constants/theme';
 import { createRequiredContext } from '@/utils/createRequiredContext';
 
 import { Icon } from '../content/Icon';
@@ -38,29 +23,22 @@ export interface ToastOptions {
 }
 
 type ShowToast = (options: ToastOptions) => void;
-/** Registers the height of a screen's footer and returns the function that unregisters it. */
-type RegisterFooter = (height: number) => () => void;
 
 const [ShowToastContext, useToast] = createRequiredContext<ShowToast>('ShowToastContext');
-const RegisterFooterContext = createContext<RegisterFooter | null>(null);
+const [ClearanceContext, useSetClearance] =
+  createRequiredContext<(height: number) => void>('ClearanceContext');
 
 export { useToast };
 
-/** Keeps toasts above a footer of `footerHeight` while the calling screen is the topmost one. */
-export function useToastClearance(footerHeight: number): void {
-  const registerFooter = use(RegisterFooterContext);
-  useEffect(() => registerFooter?.(footerHeight), [registerFooter, footerHeight]);
+/** Keeps toasts `height` above the bottom safe area while the calling screen is focused. */
+export function useToastClearance(height: number): void {
+  const setClearance = useSetClearance();
+  useFocusEffect(useCallback(() => setClearance(height), [setClearance, height]));
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  const [footers, setFooters] = useState<{ height: number }[]>([]);
-
-  const registerFooter = useCallback<RegisterFooter>((height) => {
-    const footer = { height };
-    setFooters((current) => [...current, footer]);
-    return () => setFooters((current) => current.filter((item) => item !== footer));
-  }, []);
+  const [clearance, setClearance] = useState(0);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -73,10 +51,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const clearance = Math.max(footers.at(-1)?.height ?? 0, TAB_BAR_HEIGHT);
   return (
     <ShowToastContext value={setToast}>
-      <RegisterFooterContext value={registerFooter}>{children}</RegisterFooterContext>
+      <ClearanceContext value={setClearance}>{children}</ClearanceContext>
       {toast && <Toast {...toast} clearance={clearance} onDismiss={() => setToast(null)} />}
     </ShowToastContext>
   );

@@ -3,7 +3,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, FAB_CLEARANCE, spacing } from '@/constants/theme';
+import { colors, FAB_CLEARANCE, spacing, TAB_BAR_HEIGHT } from '@/constants/theme';
 
 import { useToastClearance } from '../feedback/Toast';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -39,11 +39,14 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const footerHeight = footer ? measuredFooterHeight : 0;
-  useToastClearance(footerHeight);
+  const hasTabBar = !footer && headerProps.navigation === 'none';
+  useToastClearance(
+    (hasTabBar ? TAB_BAR_HEIGHT : footerHeight) + (fab ? FAB_CLEARANCE - spacing.lg : 0),
+  );
 
   const contentBottomPadding = fab ? FAB_CLEARANCE : spacing.lg;
-  // A footer, or the tab bar under a screen without navigation, already covers the safe area.
-  const bottomInset = footer || headerProps.navigation === 'none' ? 0 : insets.bottom;
+  // A footer or the tab bar already covers the safe area.
+  const bottomInset = footer || hasTabBar ? 0 : insets.bottom;
 
   return (
     <View style={styles.screen}>

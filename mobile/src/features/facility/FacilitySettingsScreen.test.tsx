@@ -14,7 +14,7 @@ describe('FacilitySettingsScreen', () => {
     fireEvent.changeText(screen.getByLabelText('Chave Pix'), ' pix@arena.com.br ');
     fireEvent.press(screen.getByRole('button', { name: 'Salvar' }));
 
-    await screen.findByText('Dados do espaço salvos.');
+    await screen.findByText('Dados do espaço salvos');
     expect(server.getRequests('PATCH /facility').map(({ body }) => body)).toEqual([
       { pixKey: 'pix@arena.com.br' },
     ]);

@@ -21,7 +21,7 @@ export default {
     verifying: 'Conferindo o código…',
     resend: 'Reenviar código',
     resendIn: 'Você pode pedir outro código em {{seconds}} s.',
-    resent: 'Enviamos um novo código.',
+    resent: 'Enviamos um novo código',
   },
   signOut: {
     action: 'Sair da conta',

@@ -24,7 +24,7 @@ export default {
     moveUp: 'Subir {{name}}',
     moveDown: 'Descer {{name}}',
     save: 'Salvar ordem',
-    saved: 'Ordem das quadras salva.',
+    saved: 'Ordem das quadras salva',
   },
   editor: {
     editTitle: 'Editar quadra',
@@ -43,7 +43,7 @@ export default {
     activeHint: 'Aparece na agenda e recebe reservas.',
     inactiveHint: 'Não recebe novas reservas. O histórico é mantido.',
     save: 'Salvar quadra',
-    saved: 'Quadra salva.',
+    saved: 'Quadra salva',
   },
   notFound: {
     title: 'Quadra não encontrada',
@@ -54,14 +54,14 @@ export default {
     message:
       'Ela deixa de receber reservas e seus mensalistas são encerrados. As outras reservas continuam na agenda.',
     confirm: 'Desativar quadra',
-    done: 'Quadra desativada.',
+    done: 'Quadra desativada',
   },
   delete: {
     action: 'Excluir quadra',
     title: 'Excluir {{name}}?',
     message:
       'Isso não pode ser desfeito. As reservas passadas e o faturamento dela continuam nos relatórios.',
-    done: 'Quadra excluída.',
+    done: 'Quadra excluída',
     refusedTitle: 'Esta quadra tem reservas futuras',
     refusedMessage: 'Por isso ela não pode ser excluída. Você pode desativá-la.',
     refusedInactive:

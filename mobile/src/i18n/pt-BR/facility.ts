@@ -10,7 +10,7 @@ export default {
   },
   settings: {
     title: 'Dados e horários',
-    saved: 'Dados do espaço salvos.',
+    saved: 'Dados do espaço salvos',
   },
   name: 'Nome do espaço',
   namePlaceholder: 'Ex.: Arena Maré Alta',

@@ -43,7 +43,7 @@ export default {
     facilityNameMismatch: 'O nome não confere. Digite “{{name}}”.',
     confirmTitle: 'Excluir sua conta?',
     confirmMessage: 'Isso não pode ser desfeito.',
-    done: 'Sua conta foi excluída.',
+    done: 'Sua conta foi excluída',
   },
   pending: {
     title: 'Exclusão agendada',

@@ -2,7 +2,7 @@ export default {
   profile: {
     title: 'Meu perfil',
     email: 'E-mail de entrada',
-    saved: 'Perfil salvo.',
+    saved: 'Perfil salvo',
   },
   userName: 'Seu nome',
   userNamePlaceholder: 'Como a equipe chama você',

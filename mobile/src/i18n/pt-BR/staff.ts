@@ -20,20 +20,20 @@ export default {
     placeholder: 'nome@exemplo.com.br',
     hint: 'A pessoa recebe o convite e entra no Quadrário com este e-mail.',
     submit: 'Enviar convite',
-    sent: 'Convite enviado para {{email}}.',
+    sent: 'Convite enviado para {{email}}',
   },
   resend: 'Reenviar convite',
   revoke: {
     action: 'Cancelar convite',
     title: 'Cancelar o convite?',
     message: '{{name}} não poderá mais entrar para a equipe com ele.',
-    done: 'Convite cancelado.',
+    done: 'Convite cancelado',
   },
   remove: {
     action: 'Remover da equipe',
     title: 'Remover da equipe?',
     message: '{{name}} perde o acesso na hora. As reservas que registrou continuam na agenda.',
-    done: 'Acesso removido.',
+    done: 'Acesso removido',
   },
   invitation: {
     title: 'Convite',
