@@ -59,7 +59,7 @@ test('reports without data', async ({ page, context }) => {
   await page.getByRole('tab', { name: 'Mês' }).click();
   await previousButton.click();
   await previousButton.click();
-  await expect(page.getByText('Nenhuma reserva neste período')).toBeVisible();
+  await expect(page.getByText('Período sem reservas')).toBeVisible();
   await captureScreen(page, 'reports-empty');
 
   const heldRoute = new Promise<Route>((resolve) => void page.route(REPORTS_URL, resolve));

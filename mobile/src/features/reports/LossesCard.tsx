@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, IconTile } from '@/components';
+import { Banner } from '@/components';
 import { formatMoney } from '@/utils/money';
 
 import { FigureRow } from './FigureRow';
@@ -23,13 +23,11 @@ export function LossesCard({ report }: { report: Report }): ReactElement {
       ) : (
         <>
           <FigureRow
-            leading={<IconTile icon="time-outline" tone="warning" />}
             title={t('losses.lateCancellations')}
             detail={formatBookingCount(report.lateCancellationCount)}
             value={formatMoney(report.lateCancellationLossCents)}
           />
           <FigureRow
-            leading={<IconTile icon="close-circle-outline" tone="danger" />}
             title={t('losses.unpaidNoShows')}
             detail={formatBookingCount(report.unpaidNoShowCount)}
             value={formatMoney(report.noShowLossCents)}

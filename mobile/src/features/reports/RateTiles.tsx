@@ -85,5 +85,5 @@ function RateTile({ figure, caption, change }: RateTileProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '27%', gap: spacing.xxs, padding: 10 },
+  tile: { flexGrow: 1, minWidth: '25%', gap: spacing.xxs, padding: 10 },
 });

@@ -159,7 +159,7 @@ describe('ReportsScreen', () => {
 
     await renderScreen(<ReportsScreen />, { handlers });
 
-    expect(await screen.findByText('Nenhuma reserva neste período')).toBeOnTheScreen();
+    expect(await screen.findByText('Período sem reservas')).toBeOnTheScreen();
   });
 
   it('says that reports need a connection while offline', async () => {

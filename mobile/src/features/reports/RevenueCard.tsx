@@ -23,23 +23,23 @@ export function RevenueCard({ report }: { report: Report }): ReactElement {
   return (
     <HeroCard pattern={false}>
       <Column gap="xxs" role="group" aria-label={t('revenue.title')}>
-        <Touchable
-          aria-label={t('revenue.explain')}
-          onPress={explanationSheet.open}
-          hitSlop={spacing.lg}
-          style={styles.title}
-        >
-          <Text variant="secondary" color="textInverseMuted">
-            {t('revenue.title')}
-          </Text>
-          <Icon name="information-circle-outline" size={16} color="textInverseMuted" />
-        </Touchable>
-        <Row justify="space-between" wrap>
-          <Text variant="display" color="textInverse" numberOfLines={1} adjustsFontSizeToFit>
-            {revenue}
-          </Text>
+        <Row justify="space-between" style={styles.header}>
+          <Touchable
+            aria-label={t('revenue.explain')}
+            onPress={explanationSheet.open}
+            hitSlop={spacing.lg}
+            style={styles.title}
+          >
+            <Text variant="secondary" color="textInverseMuted">
+              {t('revenue.title')}
+            </Text>
+            <Icon name="information-circle-outline" size={16} color="textInverseMuted" />
+          </Touchable>
           {change && <ChangeBadge change={change} />}
         </Row>
+        <Text variant="display" color="textInverse" numberOfLines={1} adjustsFontSizeToFit>
+          {revenue}
+        </Text>
         {comparison && change && (
           <Text variant="caption" color="textInverseMuted">
             {t(comparison.isInProgress ? 'revenue.previousSoFar' : 'revenue.previous', {
@@ -106,5 +106,7 @@ function RevenueChart({ report }: { report: Report }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: { alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // As tall as the badge, so that the card keeps its layout between periods.
+  header: { minHeight: 24 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

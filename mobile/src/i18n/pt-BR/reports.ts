@@ -115,8 +115,8 @@ export default {
     none: 'Nada perdido neste período',
   },
   empty: {
-    title: 'Nenhuma reserva neste período',
-    message: 'O faturamento e a ocupação aparecem aqui assim que houver reservas.',
+    title: 'Período sem reservas',
+    message: 'Seus números aparecem aqui assim que houver reservas.',
     action: 'Abrir a agenda',
   },
   offline: {

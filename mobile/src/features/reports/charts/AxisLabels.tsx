@@ -3,7 +3,7 @@ import { G, Text as SvgText } from 'react-native-svg';
 
 import { fonts } from '@/constants/theme';
 
-import { fitTextCenter, getLabelInterval, LABEL_FONT_SIZE } from './chartLayout';
+import { LABEL_FONT_SIZE, layOutAxisLabels } from './chartLayout';
 
 export const AXIS_HEIGHT = 18;
 const BASELINE_OFFSET = 14;
@@ -24,26 +24,21 @@ export function AxisLabels({
   chartWidth,
   color,
 }: AxisLabelsProps): ReactElement {
-  const columnWidth = (chartWidth - left) / labels.length;
-  const interval = getLabelInterval(labels, columnWidth);
   return (
     <G>
-      {labels.map(
-        (label, index) =>
-          index % interval === 0 && (
-            <SvgText
-              key={index}
-              x={fitTextCenter(label, left + (index + 0.5) * columnWidth, chartWidth)}
-              y={top + BASELINE_OFFSET}
-              textAnchor="middle"
-              fontFamily={fonts.regular}
-              fontSize={LABEL_FONT_SIZE}
-              fill={color}
-            >
-              {label}
-            </SvgText>
-          ),
-      )}
+      {layOutAxisLabels(labels, left, chartWidth).map(({ text, centerX }) => (
+        <SvgText
+          key={centerX}
+          x={centerX}
+          y={top + BASELINE_OFFSET}
+          textAnchor="middle"
+          fontFamily={fonts.regular}
+          fontSize={LABEL_FONT_SIZE}
+          fill={color}
+        >
+          {text}
+        </SvgText>
+      ))}
     </G>
   );
 }

@@ -3,7 +3,7 @@ export const LABEL_FONT_SIZE = 11;
 const CHARACTER_WIDTH_RATIO = 0.6;
 const MIN_LABEL_GAP = 9;
 
-export function clampValue(value: number, min: number, max: number): number {
+function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
@@ -22,10 +22,27 @@ export function fitTextCenter(
   return clampValue(x, halfWidth, chartWidth - halfWidth);
 }
 
-/** Returns n such that labelling every nth column of `columnWidth` leaves no overlap. */
-export function getLabelInterval(labels: readonly string[], columnWidth: number): number {
+export interface PositionedLabel {
+  text: string;
+  centerX: number;
+}
+
+/**
+ * Takes one label per column between `left` and `chartWidth`, and returns evenly spaced ones that
+ * neither overlap nor cross the chart's edges.
+ */
+export function layOutAxisLabels(
+  labels: readonly string[],
+  left: number,
+  chartWidth: number,
+): PositionedLabel[] {
+  const columnWidth = (chartWidth - left) / labels.length;
   const widestLabel = Math.max(...labels.map((label) => estimateTextWidth(label)));
-  return Math.ceil((widestLabel + MIN_LABEL_GAP) / columnWidth);
+  const interval = Math.ceil((widestLabel + MIN_LABEL_GAP) / columnWidth);
+  return labels
+    .map((text, index) => ({ text, centerX: left + (index + 0.5) * columnWidth }))
+    .filter(({ text, centerX }) => fitTextCenter(text, centerX, chartWidth) === centerX)
+    .filter((_, index) => index % interval === 0);
 }
 
 /** Returns which of `count` equal parts of `length` is nearest to `offset`. */
