@@ -1,4 +1,4 @@
-import dayjs, { type Dayjs } from 'dayjs';
+import dayjs from 'dayjs';
 import 'dayjs/locale/pt-br';
 import timezonePlugin from 'dayjs/plugin/timezone';
 import utcPlugin from 'dayjs/plugin/utc';
@@ -49,10 +49,17 @@ function getUtcOffsetMs(epochMs: number, timezone: string): number {
   return offsetMs;
 }
 
-/** Returns a UTC-mode value whose fields are the wall clock of `timezone` at `instant`. */
-function toWallClock(instant: Instant, timezone: string): Dayjs {
+/**
+ * Returns a Date whose UTC fields are the wall clock of `timezone` at `instant`. The functions that
+ * run once per grid cell or list row read it directly, which avoids the cost of dayjs's `format`.
+ */
+function toWallClock(instant: Instant, timezone: string): Date {
   const epochMs = toEpochMs(instant);
-  return dayjs.utc(epochMs + getUtcOffsetMs(epochMs, timezone));
+  return new Date(epochMs + getUtcOffsetMs(epochMs, timezone));
+}
+
+function toUtcDate(date: Date): LocalDate {
+return date.toISOString().slice(0, DATE_FORMAT.length);
 }
 
 /** Returns the epoch milliseconds of `minute` after midnight of `date`; `minute` may exceed 1440. */
@@ -64,17 +71,17 @@ export function toInstant(date: LocalDate, minute: number, timezone: string): nu
 
 /** Returns the calendar date at `instant`. For a booking's day, see `getBusinessDate`. */
 export function toLocalDate(instant: Instant, timezone: string): LocalDate {
-  return toWallClock(instant, timezone).format(DATE_FORMAT);
+  return toUtcDate(toWallClock(instant, timezone));
 }
 
 export function getMinuteOfDay(instant: Instant, timezone: string): number {
   const wallClock = toWallClock(instant, timezone);
-  return wallClock.hour() * 60 + wallClock.minute();
+  return wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes();
 }
 
 /** Minute 0 is Sunday 00:00 in `timezone`. */
 export function getMinuteOfWeek(instant: Instant, timezone: string): number {
-  return toWallClock(instant, timezone).day() * MINUTES_PER_DAY + getMinuteOfDay(instant, timezone);
+  return toWallClock(instant, timezone).getUTCDay() * MINUTES_PER_DAY + getMinuteOfDay(instant, timezone);
 }
 
 export function countMinutesBetween(start: Instant, end: Instant): number {
@@ -90,7 +97,7 @@ export function isLocalDate(value: unknown): value is LocalDate {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
+  return toUtcDate(new Date(Date.parse(date) + dayCount * DAY_MS));
 }
 
 export function addMonths(date: LocalDate, monthCount: number): LocalDate {
@@ -109,7 +116,7 @@ export function listDates(from: LocalDate, to: LocalDate): LocalDate[] {
 
 /** 0 is Sunday. */
 export function getWeekday(date: LocalDate): number {
-  return dayjs.utc(date).day();
+  return new Date(date).getUTCDay();
 }
 
 export function getDayOfMonth(date: LocalDate): number {
@@ -136,7 +143,7 @@ export function parseTimeOfDay(time: string): number {
 
 /** 1170 → `'19:30'`; wraps past midnight. */
 export function formatTimeOfDay(minute: number): string {
-  return dayjs.utc(minute * MINUTE_MS).format('HH:mm');
+  return new Date(minute * MINUTE_MS).toISOString().slice(11, 16);
 }
 
 function capitalizeText(text: string): string {
@@ -186,7 +193,7 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
 
 /** `'19:30'` */
 export function formatTime(instant: Instant, timezone: string): string {
-  return toWallClock(instant, timezone).format('HH:mm');
+  return formatTimeOfDay(getMinuteOfDay(instant, timezone));
 }
 
 /** `'19:00–20:30'` */

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -57,7 +57,7 @@ export function CustomerList({ query, slot, onSelect, onAdd }: CustomerListProps
   const searchText = query.trim();
   const suggestions = searchText ? [] : likelyCustomers;
   const suggestedIds = new Set(suggestions.map(({ customer }) => customer.id));
-  const customers = matches.filter(({ id }) => !suggestedIds.has(id));
+  const customers = searchText ? matches : matches.filter(({ id }) => !suggestedIds.has(id));
   const browsingTitle = suggestions.length > 0 ? t('customer.others') : t('customer.all');
 
   return (
@@ -128,13 +128,17 @@ interface CustomerOptionProps {
   onSelect: (customer: Customer) => void;
 }
 
-function CustomerOption({ customer, subtitle, onSelect }: CustomerOptionProps): ReactElement {
+const CustomerOption = memo(function CustomerOption({
+  customer,
+  subtitle,
+  onSelect,
+}: CustomerOptionProps): ReactElement {
   return (
     <Touchable onPress={() => onSelect(customer)} style={styles.option}>
       <CustomerIdentity customer={customer} subtitle={subtitle} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },

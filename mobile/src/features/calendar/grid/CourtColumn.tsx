@@ -12,7 +12,7 @@ import { BlockCell } from './BlockCell';
 import { BookingCell } from './BookingCell';
 import type { ColumnData } from './columns';
 import { FreeSlotCell } from './FreeSlotCell';
-import { mapQueuedBooking, mapSavedBooking } from './gridBooking';
+import { type GridBooking, mapQueuedBooking, mapSavedBooking } from './gridBooking';
 import type { GridLayout } from './gridLayout';
 
 interface CourtColumnProps extends ColumnData {
@@ -46,12 +46,17 @@ function CourtColumnContent({
     : [];
 
   // Positional keys let a change of day update the native views instead of recreating them.
+  // A queued booking may share its start with another, and then falls back to its id.
+  const getBookingKey = ({ id, start }: GridBooking, index: number): string =>
+    gridBookings.findIndex((other) => other.start === start) === index
+      ? `booking:${start - layout.start}`
+      : id;
   const cells = [
     ...freeSlots.map((slot) => ({
       start: slot.start,
       element: (
         <FreeSlotCell
-          key={slot.start - layout.start}
+          key={`free:${slot.start - layout.start}`}
           {...cellProps}
           slot={slot}
           onBlock={onBlockSlot}
@@ -62,9 +67,9 @@ function CourtColumnContent({
       start: toInterval(block).start,
       element: <BlockCell key={block.id} {...cellProps} block={block} onRemove={onRemoveBlock} />,
     })),
-    ...gridBookings.map((booking) => ({
+    ...gridBookings.map((booking, index) => ({
       start: booking.start,
-      element: <BookingCell key={booking.id} {...cellProps} booking={booking} />,
+      element: <BookingCell key={getBookingKey(booking, index)} {...cellProps} booking={booking} />,
     })),
   ];
 
