@@ -42,7 +42,9 @@ test('creating a series', async ({ page, owner, signIn }) => {
   await getFreeSlot(page, '10:00').click();
   await pickCustomer(page, 'Ana Lima');
   await page.getByRole('button', { name: /^Repetir/ }).click();
+  await expect(page.getByRole('button', { name: 'Pronto' })).toBeInViewport();
   await page.getByRole('radio', { name: 'Semanal' }).click();
+  await expect(page.getByRole('radio', { name: '8 jogos' })).toBeInViewport({ ratio: 1 });
   await page.getByRole('radio', { name: '8 jogos' }).click();
   await expect(page.getByRole('button', { name: 'Pronto' })).toBeInViewport();
   await captureScreen(page, 'series-repeat');

@@ -1,6 +1,6 @@
 import { buildBooking, buildSubmission } from '@test/builders';
 import { renderScreen } from '@test/render';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { AvailabilityScreen } from './AvailabilityScreen';
@@ -36,7 +36,7 @@ describe('AvailabilityScreen', () => {
 
     await act(() => runtime.syncEngine.queue.submitBooking(buildSubmission(19)));
 
-    expect(querySlot('19:00')).toBeNull();
+    await waitFor(() => expect(querySlot('19:00')).toBeNull());
     expect(querySlot('20:00')).toBeOnTheScreen();
   });
 

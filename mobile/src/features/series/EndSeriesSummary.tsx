@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Booking } from '@/api/types';
 import { Banner } from '@/components';
+import { useNow } from '@/services';
+import { toEpochMs } from '@/utils/time';
 
 import { useSeriesDetail } from './seriesQueries';
 import { describeSeriesEnd } from './seriesText';
@@ -17,11 +19,13 @@ export function EndSeriesSummary({ booking }: { booking: Booking }): ReactElemen
 function Summary({ seriesId, booking }: { seriesId: string; booking: Booking }): ReactElement {
   const { t } = useTranslation('series');
   const { data } = useSeriesDetail(seriesId, booking.businessDate);
+  // A game that has ended stays on the calendar, so only the future ones go.
+  const hasEnded = toEpochMs(booking.endsAt) <= toEpochMs(useNow());
   return (
     <Banner
       icon="repeat"
       title={t('end.summaryTitle')}
-      message={describeSeriesEnd(data?.retainedBookings ?? [], booking)}
+      message={describeSeriesEnd(data?.retainedBookings ?? [], hasEnded ? undefined : booking)}
     />
   );
 }
