@@ -44,3 +44,17 @@ pub fn choose_price(
         calculated_cents,
     })
 }
+
+/// `choose_price` for a stored booking. Dropping an override without moving the booking is the
+/// owner's decision, like making it.
+pub fn choose_edited_price(
+    calculated_cents: Option<i64>,
+    request: PriceRequest,
+    is_owner: bool,
+    is_new_slot: bool,
+) -> ApiResult<BookingPrice> {
+    if !is_new_slot && calculated_cents.is_some() && !is_owner {
+        return Err(ErrorCode::Forbidden.into());
+    }
+    choose_price(calculated_cents, request, is_owner)
+}

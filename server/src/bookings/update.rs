@@ -3,7 +3,7 @@
 use super::context::BookingContext;
 use super::edit::{BookingEdit, Cancellation};
 use super::model::{Booking, BookingStatus, CancellationSource, DepositOutcome};
-use super::pricing::{PriceRequest, choose_price};
+use super::pricing::{PriceRequest, choose_edited_price};
 use super::requests::UpdateBookingRequest;
 use super::slot_rules::BookingActor;
 use super::writes::{record_alert, save_booking_edits};
@@ -80,14 +80,11 @@ async fn apply_terms(
             expected_cents: request.expected_price_cents,
         };
         let calculated_cents = context.calculate_price(&slot);
-        // Dropping an override without moving the booking is the owner's decision, like making it.
-        if !is_new_slot && calculated_cents.is_some() && !actor.is_owner {
-            return Err(ErrorCode::Forbidden.into());
-        }
-        edit.set_price(choose_price(
+        edit.set_price(choose_edited_price(
             calculated_cents,
             price_request,
             actor.is_owner,
+            is_new_slot,
         )?);
     }
     Ok(())

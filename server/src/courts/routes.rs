@@ -73,9 +73,10 @@ async fn update_court(
     ValidatedJson(request): ValidatedJson<UpdateCourtRequest>,
 ) -> ApiResult<Json<Court>> {
     let mut transaction = FacilityTransaction::begin(&state, &owner).await?;
-    let court = request.apply_to(repository::load_court(&mut transaction, *id).await?);
+    let previous = repository::load_court(&mut transaction, *id).await?;
+    let court = request.apply_to(previous.clone());
     repository::update_court(&mut transaction, &court).await?;
-    if !court.active {
+    if previous.active && !court.active {
         end_court_series(&mut transaction, court.id).await?;
     }
     transaction.commit().await?;

@@ -87,10 +87,7 @@ pub async fn extend_facility_series(transaction: &mut FacilityTransaction) -> Ap
         return Ok(false);
     }
 
-    let timezone = load_locked_facility(transaction)
-        .await?
-        .to_calendar()
-        .timezone;
+    let timezone = load_locked_facility(transaction).await?.timezone;
     for series in due_series {
         let extension = plan_extension(transaction, &series, timezone).await?;
         let price = series.get_price();

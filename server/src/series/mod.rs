@@ -9,6 +9,7 @@ mod extension;
 pub mod model;
 pub mod month;
 mod occurrences;
+mod pricing;
 mod recurrence;
 pub mod repository;
 pub mod requests;

@@ -75,12 +75,21 @@ impl BookingSeries {
         self.sport.clone_from(&slot.sport);
     }
 
-    pub(super) fn to_booking_slot(&self, slot: Slot) -> BookingSlot {
+    /// The slot of the first occurrence under the current schedule.
+    pub(super) fn get_first_slot(&self) -> BookingSlot {
         BookingSlot {
             court_id: self.court_id,
             sport: self.sport.clone(),
+            starts_at: self.starts_at,
+            ends_at: self.ends_at,
+        }
+    }
+
+    pub(super) fn to_booking_slot(&self, slot: Slot) -> BookingSlot {
+        BookingSlot {
             starts_at: slot.starts_at,
             ends_at: slot.ends_at,
+            ..self.get_first_slot()
         }
     }
 

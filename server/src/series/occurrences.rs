@@ -141,10 +141,10 @@ pub async fn insert_occurrences(
 pub async fn save_exception_flags(
     transaction: &mut FacilityTransaction,
     exception_ids: &[Uuid],
-    regular_id: Uuid,
+    regular_id: Option<Uuid>,
 ) -> ApiResult<()> {
     sqlx::query!(
-        "UPDATE bookings SET is_series_exception = id <> $3
+        "UPDATE bookings SET is_series_exception = id = ANY($2)
          WHERE facility_id = $1 AND (id = ANY($2) OR id = $3)",
         transaction.facility_id,
         exception_ids,

@@ -7,12 +7,13 @@ use super::creation::{insert_series, preview_new_series};
 use super::ending::end_series_from;
 use super::model::{BookingSeries, SeriesDetail, SeriesPreview, SeriesSummary};
 use super::month::{load_detail, load_summaries, pay_month};
+use super::pricing::apply_reprice;
 use super::repository::{claim_request_id, find_series, load_series};
 use super::requests::{
     CreateSeriesRequest, EndSeriesRequest, MonthQuery, PayMonthRequest, RepriceSeriesRequest,
     UpdateSeriesRequest,
 };
-use super::update::{apply_reprice, apply_update, plan_update};
+use super::update::{apply_update, plan_update};
 use crate::auth::{Member, Owner};
 use crate::bookings::writes::record_alert;
 use crate::error::ApiResult;

@@ -6,13 +6,14 @@ use super::model::{BookingSeries, SeriesPreview};
 use super::occurrences::{
     SeriesBooking, find_conflicting_indexes, load_series_bookings, save_exception_flags,
 };
+use super::pricing::EquivalentSlots;
 use super::recurrence::{Occurrence, Recurrence, Slot};
 use super::repository::save_series;
-use super::requests::{RepriceSeriesRequest, UpdateSeriesRequest};
+use super::requests::UpdateSeriesRequest;
 use crate::bookings::context::BookingContext;
 use crate::bookings::edit::BookingEdit;
 use crate::bookings::model::Booking;
-use crate::bookings::pricing::{PriceRequest, choose_price};
+use crate::bookings::pricing::{PriceRequest, choose_edited_price};
 use crate::bookings::slot_rules::BookingActor;
 use crate::bookings::writes::save_booking_edits;
 use crate::error::{ApiResult, ErrorCode};
@@ -24,8 +25,9 @@ pub struct UpdatePlan {
     edits: Vec<BookingEdit>,
     /// The occurrences whose new slot is taken. They stay in place and become exceptions.
     conflicting_bookings: Vec<Booking>,
-    /// The chosen booking, when its new slot becomes the series' schedule.
-    anchor_booking_id: Option<Uuid>,
+    /// The chosen booking, when its new slot becomes the series' schedule. One that was handed to
+    /// another customer stays an exception.
+    regular_booking_id: Option<Uuid>,
 }
 
 impl UpdatePlan {
@@ -39,6 +41,7 @@ impl UpdatePlan {
         let dates = self
             .edits
             .iter()
+            .filter(|edit| edit.has_changes())
             .map(|edit| edit.booking().business_date)
             .collect();
         SeriesPreview {
@@ -92,19 +95,12 @@ pub async fn plan_update(
         manual_cents: request.price_cents.flatten(),
         expected_cents: request.expected_price_cents,
     };
-    if is_new_price && !is_new_slot && price_request.manual_cents.is_none() && !actor.is_owner {
-        return Err(ErrorCode::Forbidden.into());
-    }
+    let calculated_cents = context.calculate_price(&slot);
     let price = (is_new_slot || is_new_price)
-        .then(|| {
-            choose_price(
-                context.calculate_price(&slot),
-                price_request,
-                actor.is_owner,
-            )
-        })
+        .then(|| choose_edited_price(calculated_cents, price_request, actor.is_owner, is_new_slot))
         .transpose()?;
-    if let Some(price) = price {
+    let priced_slots = EquivalentSlots::load(transaction, timezone, slot).await?;
+    if let Some(price) = price.filter(|_| priced_slots.contains(&series.get_first_slot())) {
         series.set_price(price);
     }
     let previous_note = series.note.clone();
@@ -117,7 +113,9 @@ pub async fn plan_update(
     let mut edits = Vec::new();
     for SeriesBooking { booking, index, .. } in items {
         let is_chosen = booking.id == chosen.id;
-        let keeps_price = !is_chosen && !is_new_slot && booking.paid_cents > 0;
+        let keeps_price = !is_chosen
+            && !is_new_slot
+            && (booking.paid_cents > 0 || !priced_slots.contains(&booking.get_slot()));
         let keeps_note = !is_chosen && booking.note != previous_note;
         let mut edit = BookingEdit::new(booking);
         if is_new_slot {
@@ -132,12 +130,13 @@ pub async fn plan_update(
         }
         edits.push(edit);
     }
-    let anchor_booking_id = is_new_slot.then_some(chosen.id);
+    let regular_booking_id =
+        (is_new_slot && chosen.customer_id == series.customer_id).then_some(chosen.id);
     Ok(UpdatePlan {
         series,
         edits,
         conflicting_bookings,
-        anchor_booking_id,
+        regular_booking_id,
     })
 }
 
@@ -146,14 +145,12 @@ pub async fn apply_update(
     plan: UpdatePlan,
 ) -> ApiResult<BookingSeries> {
     save_booking_edits(transaction, plan.edits).await?;
-    if let Some(anchor_booking_id) = plan.anchor_booking_id {
-        let exception_ids: Vec<_> = plan
-            .conflicting_bookings
-            .iter()
-            .map(|item| item.id)
-            .collect();
-        save_exception_flags(transaction, &exception_ids, anchor_booking_id).await?;
-    }
+    let exception_ids: Vec<_> = plan
+        .conflicting_bookings
+        .iter()
+        .map(|booking| booking.id)
+        .collect();
+    save_exception_flags(transaction, &exception_ids, plan.regular_booking_id).await?;
     save_series(transaction, &plan.series).await
 }
 
@@ -210,43 +207,4 @@ async fn remove_conflicts(
         let removed_items = items.extract_if(.., |item| indexes.contains(&item.index));
         conflicting_bookings.extend(removed_items.map(|item| item.booking));
     }
-}
-
-/// Gives the future occurrences a new price, apart from exceptions and those with a payment.
-pub async fn apply_reprice(
-    transaction: &mut FacilityTransaction,
-    mut series: BookingSeries,
-    request: &RepriceSeriesRequest,
-) -> ApiResult<BookingSeries> {
-    let (facility_id, now) = (transaction.facility_id, transaction.now);
-    let context =
-        BookingContext::load(transaction, series.court_id, series.customer_id, None).await?;
-    let first_slot = series
-        .get_recurrence(context.grid.calendar.timezone)
-        .anchor
-        .slot;
-    let price_request = PriceRequest {
-        manual_cents: request.price_cents,
-        expected_cents: request.expected_price_cents,
-    };
-    let calculated_cents = context.calculate_price(&series.to_booking_slot(first_slot));
-    let price = choose_price(calculated_cents, price_request, transaction.is_owner())?;
-
-    let mut edits: Vec<_> = load_series_bookings(transaction.connection(), facility_id, series.id)
-        .await?
-        .into_iter()
-        .filter(|item| item.is_replaceable(now))
-        .filter(|item| {
-            request
-                .from_date
-                .is_none_or(|date| item.booking.business_date >= date)
-        })
-        .map(|item| BookingEdit::new(item.booking))
-        .collect();
-    for edit in &mut edits {
-        edit.set_price(price);
-    }
-    save_booking_edits(transaction, edits).await?;
-    series.set_price(price);
-    save_series(transaction, &series).await
 }

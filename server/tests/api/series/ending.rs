@@ -2,6 +2,7 @@ use serde_json::{Value, json};
 
 use super::{
     build_period, build_series_path, create_open_series, create_series, get_detail, get_games,
+    update_series,
 };
 use crate::builders::{
     TestFacility, assert_fields, build_path, collect_field, parse_local_time, spawn_facility,
@@ -13,6 +14,25 @@ async fn end_series(facility: &TestFacility, series: &Value, request: Value) -> 
         .post(&build_series_path(series, "/end"), request)
         .await
         .expect_status(200)
+}
+
+async fn delete_customer(facility: &TestFacility) {
+    let path = build_path("/customers", &facility.customer);
+    facility.owner.delete(&path).await.expect_status(204);
+}
+
+async fn update_court(facility: &TestFacility, court: &Value, fields: Value) {
+    let path = build_path("/courts", court);
+    facility.owner.patch(&path, fields).await.expect_status(200);
+}
+
+/// Gives the series' first game to a new customer, and returns it.
+async fn hand_over_first_game(facility: &TestFacility, series: &Value) -> Value {
+    let customer = facility.create_customer(json!({"name": "Davi Melo"})).await;
+    let games = get_games(facility, series).await;
+    facility
+        .update_booking(&games[0], json!({"customerId": customer["id"]}))
+        .await
 }
 
 #[actix_web::test]
@@ -100,11 +120,7 @@ async fn deleting_the_customer_ends_the_series() {
     let (_app, facility) = spawn_facility().await;
     let series = create_series(&facility, json!({})).await;
 
-    facility
-        .owner
-        .delete(&build_path("/customers", &facility.customer))
-        .await
-        .expect_status(204);
+    delete_customer(&facility).await;
 
     let detail = get_detail(&facility, &series, "2026-03").await;
     assert_eq!(detail["bookings"], json!([]));
@@ -116,11 +132,7 @@ async fn deleting_the_customer_erases_the_series_note() {
     let (app, facility) = spawn_facility().await;
     create_series(&facility, json!({"note": "Joga com o irmão"})).await;
 
-    facility
-        .owner
-        .delete(&build_path("/customers", &facility.customer))
-        .await
-        .expect_status(204);
+    delete_customer(&facility).await;
 
     assert_eq!(
         app.find_tables_containing("Joga com o irmão").await,
@@ -133,12 +145,7 @@ async fn deactivating_the_court_ends_the_series() {
     let (_app, facility) = spawn_facility().await;
     let series = create_series(&facility, json!({})).await;
 
-    let court_path = build_path("/courts", &facility.court);
-    facility
-        .owner
-        .patch(&court_path, json!({"active": false}))
-        .await
-        .expect_status(200);
+    update_court(&facility, &facility.court, json!({"active": false})).await;
 
     let detail = get_detail(&facility, &series, "2026-03").await;
     assert_eq!(detail["bookings"], json!([]));
@@ -158,4 +165,73 @@ async fn deleting_a_court_ends_an_open_series_that_has_no_future_game() {
         .expect_status(204);
 
     assert!(get_detail(&facility, &series, "2026-03").await["series"]["endedAt"].is_string());
+}
+
+#[actix_web::test]
+async fn ending_from_a_game_that_was_played_keeps_it() {
+    let (app, facility) = spawn_facility().await;
+    let series = create_series(&facility, json!({})).await;
+    let games = get_games(&facility, &series).await;
+    app.clock.set(parse_local_time("2026-03-05 20:00"));
+
+    end_series(&facility, &series, json!({"fromBookingId": games[0]["id"]})).await;
+
+    assert_eq!(get_games(&facility, &series).await, json!([games[0]]));
+}
+
+#[actix_web::test]
+async fn deactivating_the_court_keeps_the_games_on_the_previous_court() {
+    let (_app, facility) = spawn_facility().await;
+    let series = create_series(&facility, json!({})).await;
+    let games = get_games(&facility, &series).await;
+    let new_court = facility.create_court(json!({"name": "Quadra 2"})).await;
+    let court_change = json!({"courtId": new_court["id"]});
+    update_series(&facility, &series, &games[2], court_change).await;
+
+    update_court(&facility, &new_court, json!({"active": false})).await;
+
+    assert_eq!(
+        get_games(&facility, &series).await,
+        json!([games[0], games[1]])
+    );
+}
+
+#[actix_web::test]
+async fn renaming_an_inactive_court_deletes_no_game() {
+    let (_app, facility) = spawn_facility().await;
+    let series = create_series(&facility, json!({})).await;
+    let game = get_games(&facility, &series).await[0].take();
+    let paid_game = facility.update_booking(&game, json!({"paid": true})).await;
+    update_court(&facility, &facility.court, json!({"active": false})).await;
+    facility
+        .update_booking(&paid_game, json!({"paid": false}))
+        .await;
+
+    update_court(&facility, &facility.court, json!({"name": "Em obras"})).await;
+
+    assert_eq!(facility.get_booking(&game).await["status"], "confirmed");
+}
+
+#[actix_web::test]
+async fn deleting_the_customer_keeps_a_game_that_was_handed_over_and_then_moved() {
+    let (_app, facility) = spawn_facility().await;
+    let series = create_series(&facility, json!({})).await;
+    let game = hand_over_first_game(&facility, &series).await;
+    let period = build_period("2026-03-05 21:00", "2026-03-05 22:00");
+    update_series(&facility, &series, &game, period).await;
+
+    delete_customer(&facility).await;
+
+    assert_eq!(facility.get_booking(&game).await["status"], "confirmed");
+}
+
+#[actix_web::test]
+async fn deleting_the_customer_erases_the_series_note_from_a_game_that_was_handed_over() {
+    let (_app, facility) = spawn_facility().await;
+    let series = create_series(&facility, json!({"note": "Carla joga com o irmão"})).await;
+    let game = hand_over_first_game(&facility, &series).await;
+
+    delete_customer(&facility).await;
+
+    assert_eq!(facility.get_booking(&game).await["note"], "");
 }

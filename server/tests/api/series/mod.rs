@@ -75,6 +75,17 @@ async fn patch_series(
         .await
 }
 
+async fn update_series(
+    facility: &TestFacility,
+    series: &Value,
+    from_booking: &Value,
+    fields: Value,
+) -> Value {
+    patch_series(facility, series, from_booking, fields)
+        .await
+        .expect_status(200)
+}
+
 fn format_local_times<const N: usize>(times: [&str; N]) -> Value {
     times.into_iter().map(format_local_time).collect()
 }

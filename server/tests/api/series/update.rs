@@ -1,11 +1,23 @@
-use serde_json::json;
+use serde_json::{Value, json};
 use uuid::Uuid;
 
 use super::{
     build_period, build_series_path, build_update, create_series, format_local_times, get_detail,
-    get_games, patch_series,
+    get_games, patch_series, update_series,
 };
-use crate::builders::{build_cancellation, collect_field, parse_local_time, spawn_facility};
+use crate::builders::{
+    TestFacility, build_cancellation, collect_field, merge, parse_local_time, spawn_facility,
+};
+use crate::member_builders::spawn_facility_with_manager;
+
+async fn reprice_series(facility: &TestFacility, series: &Value, fields: Value) {
+    let request = merge(json!({"requestId": Uuid::new_v4()}), fields);
+    facility
+        .owner
+        .post(&build_series_path(series, "/reprice"), request)
+        .await
+        .expect_status(200);
+}
 
 #[actix_web::test]
 async fn edit_moves_the_chosen_and_following_games_and_keeps_earlier_ones() {
@@ -14,9 +26,7 @@ async fn edit_moves_the_chosen_and_following_games_and_keeps_earlier_ones() {
     let games = get_games(&facility, &series).await;
 
     let friday = build_period("2026-03-13 20:00", "2026-03-13 21:00");
-    patch_series(&facility, &series, &games[1], friday)
-        .await
-        .expect_status(200);
+    update_series(&facility, &series, &games[1], friday).await;
 
     let expected = [
         "2026-03-05 19:00",
@@ -35,9 +45,7 @@ async fn longer_games_are_priced_again() {
     let games = get_games(&facility, &series).await;
 
     let period = build_period("2026-03-19 19:00", "2026-03-19 20:30");
-    patch_series(&facility, &series, &games[2], period)
-        .await
-        .expect_status(200);
+    update_series(&facility, &series, &games[2], period).await;
 
     let prices = collect_field(&get_games(&facility, &series).await, "priceCents");
     assert_eq!(prices, json!([10_000, 10_000, 15_000, 15_000]));
@@ -53,9 +61,7 @@ async fn skipped_date_stays_skipped_after_an_edit() {
     let games = get_games(&facility, &series).await;
 
     let free_period = build_period("2026-03-05 21:00", "2026-03-05 22:00");
-    let updated = patch_series(&facility, &series, &games[0], free_period)
-        .await
-        .expect_status(200);
+    let updated = update_series(&facility, &series, &games[0], free_period).await;
     app.run_jobs().await;
 
     assert_eq!(updated["skippedDates"], json!(["2026-03-12"]));
@@ -79,9 +85,7 @@ async fn cancelled_and_moved_games_stay_as_they_are() {
         .await;
 
     let period = build_period("2026-03-05 21:00", "2026-03-05 22:00");
-    patch_series(&facility, &series, &games[0], period)
-        .await
-        .expect_status(200);
+    update_series(&facility, &series, &games[0], period).await;
 
     let expected = [
         "2026-03-05 21:00",
@@ -103,9 +107,7 @@ async fn game_whose_new_slot_is_taken_stays_in_place() {
         .await;
 
     let period = build_period("2026-03-05 21:00", "2026-03-05 22:00");
-    patch_series(&facility, &series, &games[0], period)
-        .await
-        .expect_status(200);
+    update_series(&facility, &series, &games[0], period).await;
 
     let expected = [
         "2026-03-05 21:00",
@@ -164,9 +166,7 @@ async fn games_can_move_into_one_anothers_slots() {
     let games = get_games(&facility, &series).await;
 
     let next_week = build_period("2026-03-12 19:00", "2026-03-12 20:00");
-    let updated = patch_series(&facility, &series, &games[0], next_week)
-        .await
-        .expect_status(200);
+    let updated = update_series(&facility, &series, &games[0], next_week).await;
 
     assert_eq!(updated["endDate"], "2026-04-02");
     let april_games = get_detail(&facility, &series, "2026-04").await["bookings"].take();
@@ -228,9 +228,7 @@ async fn new_note_leaves_a_note_written_for_one_game() {
         .update_booking(&games[2], json!({"note": "Aniversário"}))
         .await;
 
-    patch_series(&facility, &series, &games[1], json!({"note": "Rede baixa"}))
-        .await
-        .expect_status(200);
+    update_series(&facility, &series, &games[1], json!({"note": "Rede baixa"})).await;
 
     let notes = collect_field(&get_games(&facility, &series).await, "note");
     assert_eq!(
@@ -251,12 +249,7 @@ async fn reprice_applies_the_new_rules_to_future_unpaid_games() {
         .create_price_rule(json!({"pricePerHourCents": 12_000}))
         .await;
 
-    let request = json!({"requestId": Uuid::new_v4(), "expectedPriceCents": 12_000});
-    facility
-        .owner
-        .post(&build_series_path(&series, "/reprice"), request)
-        .await
-        .expect_status(200);
+    reprice_series(&facility, &series, json!({"expectedPriceCents": 12_000})).await;
 
     let prices = collect_field(&get_games(&facility, &series).await, "priceCents");
     assert_eq!(prices, json!([10_000, 12_000, 10_000, 12_000]));
@@ -267,14 +260,77 @@ async fn reprice_sets_an_agreed_price_from_a_date() {
     let (_app, facility) = spawn_facility().await;
     let series = create_series(&facility, json!({})).await;
 
-    let request =
-        json!({"requestId": Uuid::new_v4(), "priceCents": 9_000, "fromDate": "2026-03-19"});
-    facility
-        .owner
-        .post(&build_series_path(&series, "/reprice"), request)
-        .await
-        .expect_status(200);
+    reprice_series(
+        &facility,
+        &series,
+        json!({"priceCents": 9_000, "fromDate": "2026-03-19"}),
+    )
+    .await;
 
     let prices = collect_field(&get_games(&facility, &series).await, "priceCents");
     assert_eq!(prices, json!([10_000, 10_000, 9_000, 9_000]));
+}
+
+/// A series whose first two games last one hour, and the other two, two hours.
+async fn create_lengthened_series(facility: &TestFacility) -> Value {
+    let series = create_series(facility, json!({})).await;
+    let games = get_games(facility, &series).await;
+    let period = build_period("2026-03-19 19:00", "2026-03-19 21:00");
+    update_series(facility, &series, &games[2], period).await
+}
+
+#[actix_web::test]
+async fn reprice_leaves_the_shorter_games_of_the_previous_schedule() {
+    let (_app, facility) = spawn_facility().await;
+    let series = create_lengthened_series(&facility).await;
+
+    reprice_series(&facility, &series, json!({"priceCents": 18_000})).await;
+
+    let prices = collect_field(&get_games(&facility, &series).await, "priceCents");
+    assert_eq!(prices, json!([10_000, 10_000, 18_000, 18_000]));
+}
+
+#[actix_web::test]
+async fn reprice_includes_the_games_on_a_previous_court_with_the_same_price() {
+    let (_app, facility) = spawn_facility().await;
+    let series = create_series(&facility, json!({})).await;
+    let games = get_games(&facility, &series).await;
+    let new_court = facility.create_court(json!({"name": "Quadra 2"})).await;
+    let court_change = json!({"courtId": new_court["id"]});
+    update_series(&facility, &series, &games[2], court_change).await;
+
+    reprice_series(&facility, &series, json!({"priceCents": 9_000})).await;
+
+    let prices = collect_field(&get_games(&facility, &series).await, "priceCents");
+    assert_eq!(prices, json!([9_000, 9_000, 9_000, 9_000]));
+}
+
+#[actix_web::test]
+async fn new_price_of_a_short_game_leaves_the_longer_games_that_follow() {
+    let (_app, facility) = spawn_facility().await;
+    let series = create_lengthened_series(&facility).await;
+    let games = get_games(&facility, &series).await;
+
+    let updated = update_series(&facility, &series, &games[0], json!({"priceCents": 9_000})).await;
+
+    let prices = collect_field(&get_games(&facility, &series).await, "priceCents");
+    assert_eq!(prices, json!([9_000, 9_000, 20_000, 20_000]));
+    assert_eq!(updated["priceCents"], 20_000);
+}
+
+#[actix_web::test]
+async fn manager_cannot_drop_the_override_of_the_owner() {
+    let (_app, facility, manager) = spawn_facility_with_manager().await;
+    let series = create_series(&facility, json!({"priceCents": 15_000})).await;
+    let games = get_games(&facility, &series).await;
+
+    for price_cents in [json!(null), json!(10_000)] {
+        let request = build_update(&games[0], json!({"priceCents": price_cents}));
+
+        let response = manager
+            .patch(&build_series_path(&series, ""), request)
+            .await;
+
+        response.expect_problem(403, "forbidden");
+    }
 }
