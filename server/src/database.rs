@@ -2,7 +2,7 @@ use std::time::Duration;
 
 use anyhow::Context;
 use sqlx::postgres::PgPoolOptions;
-use sqlx::{Connection, PgConnection, PgPool};
+use sqlx::{Connection, PgConnection, PgPool, PgTransaction};
 
 use crate::settings::DatabaseSettings;
 
@@ -43,6 +43,12 @@ fn create_pool(settings: &DatabaseSettings, lock_timeout: &str) -> PgPool {
             })
         })
         .connect_lazy_with(connect_options)
+}
+
+/// Begins a read-only transaction whose queries all see the same committed state.
+pub async fn begin_snapshot(pool: &PgPool) -> sqlx::Result<PgTransaction<'static>> {
+    pool.begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
+        .await
 }
 
 pub async fn migrate(settings: &DatabaseSettings) -> anyhow::Result<()> {

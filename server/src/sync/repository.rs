@@ -1,5 +1,5 @@
 use sqlx::types::Json;
-use sqlx::{PgConnection, PgExecutor, PgPool, PgTransaction};
+use sqlx::{PgConnection, PgExecutor, PgPool};
 use uuid::Uuid;
 
 use super::cursor::SyncCursor;
@@ -9,6 +9,7 @@ use crate::blocks::model::Block;
 use crate::bookings::model::Booking;
 use crate::courts::repository::load_courts;
 use crate::customers::model::Customer;
+use crate::database::begin_snapshot;
 use crate::error::ApiResult;
 use crate::facility::repository::load_facility;
 use crate::notifications::Notification;
@@ -45,7 +46,7 @@ pub async fn load_snapshot(pool: &PgPool, member: &Member) -> ApiResult<SyncResp
         r#"SELECT revision, sync_epoch,
                ARRAY(
                    SELECT notifications FROM notifications WHERE facility_id = $1 AND user_id = $2
-                   ORDER BY revision DESC, created_at DESC LIMIT $3
+                   ORDER BY created_at DESC, revision DESC LIMIT $3
                ) AS "notifications!: Vec<Notification>"
            FROM facilities WHERE id = $1"#,
         member.facility_id,
@@ -72,12 +73,6 @@ pub async fn load_snapshot(pool: &PgPool, member: &Member) -> ApiResult<SyncResp
             revision: row.revision,
         })
     })
-}
-
-async fn begin_snapshot(pool: &PgPool) -> ApiResult<PgTransaction<'static>> {
-    Ok(pool
-        .begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
-        .await?)
 }
 
 /// Returns the rows changed after revision `since`, and the facility's `config_revision`.

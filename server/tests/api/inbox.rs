@@ -119,3 +119,27 @@ async fn items_expire_after_ninety_days() {
 
     assert!(list_notifications(&manager, "new_booking").await.is_empty());
 }
+
+#[actix_web::test]
+async fn snapshot_has_the_newest_item_after_many_older_ones_are_read() {
+    let (app, facility, manager) = spawn_facility_with_manager().await;
+    facility.create_booking("10:00", "11:00", json!({})).await;
+    let copy_unread_item = sqlx::query(
+        "INSERT INTO notifications (id, type, booking_count, created_at, read, facility_id, user_id,
+             revision)
+         SELECT gen_random_uuid(), type, 1, created_at, read, facility_id, user_id, revision
+         FROM notifications, generate_series(1, 200) WHERE NOT read",
+    );
+    copy_unread_item.execute(&app.state.pool).await.unwrap();
+    app.clock.advance(TimeDelta::hours(1));
+    let request = facility.build_booking("19:00", "20:00", json!({}));
+    let booking = manager.post("/bookings", request).await.expect_status(201);
+
+    manager
+        .post("/notifications/read-all", json!({}))
+        .await
+        .expect_status(204);
+
+    let items = list_notifications(&manager, "new_booking").await;
+    assert_eq!(items[0]["bookingId"], booking["id"]);
+}
