@@ -122,6 +122,14 @@ async fn purge_facility(mut transaction: FacilityTransaction) -> ApiResult<()> {
     )
     .execute(transaction.connection())
     .await?;
+    // Devices of the facilities that the owner once managed have their name cached.
+    sqlx::query!(
+        "UPDATE facilities SET revision = revision + 1, config_revision = revision + 1
+         WHERE id IN (SELECT facility_id FROM memberships WHERE user_id = $1)",
+        owner_id
+    )
+    .execute(transaction.connection())
+    .await?;
     delete_user(transaction.connection(), owner_id).await?;
     transaction.commit().await
 }

@@ -3,6 +3,7 @@ use serde_json::json;
 use uuid::Uuid;
 
 use crate::builders::{TestFacility, build_facility, collect_field, merge, spawn_facility};
+use crate::member_builders::{remove_manager, spawn_facility_with_manager};
 use crate::support::{TestApp, TestUser};
 
 const MANAGER_EMAIL: &str = "bia@example.com";
@@ -270,4 +271,24 @@ async fn deleted_manager_leaves_the_members_and_their_bookings_stay() {
     let members = &facility.get_changes(&snapshot).await["facilityConfig"]["members"];
     assert_eq!(collect_field(members, "userId"), json!([facility.owner.id]));
     assert_eq!(facility.get_booking(&booking).await["status"], "pending");
+}
+
+#[actix_web::test]
+async fn purged_owner_leaves_the_members_of_a_facility_that_they_once_managed() {
+    let (app, facility, former_manager) = spawn_facility_with_manager().await;
+    remove_manager(&facility).await;
+    former_manager
+        .post("/facility", build_facility(json!({ "name": "Arena Lua" })))
+        .await
+        .expect_status(201);
+    former_manager
+        .post("/me/deletion", json!({ "facilityName": "Arena Lua" }))
+        .await
+        .expect_status(202);
+    let snapshot = facility.get_snapshot().await;
+
+    pass_grace_period(&app).await;
+
+    let members = &facility.get_changes(&snapshot).await["facilityConfig"]["members"];
+    assert_eq!(collect_field(members, "userId"), json!([facility.owner.id]));
 }
