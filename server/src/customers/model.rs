@@ -7,7 +7,8 @@ use uuid::Uuid;
 use super::phone::normalize_phone;
 use crate::bookings::page::{BookingPage, PageCursor};
 use crate::courts::model::{remove_duplicate_sports, validate_sports};
-use crate::error::{ApiError, ApiResult, FieldErrorCode};
+use crate::error::{ApiError, ApiResult};
+use crate::mail::EmailAddress;
 use crate::validation::deserialize_nullable;
 
 #[derive(Clone, Debug, PartialEq, Serialize, ToSchema, sqlx::Type)]
@@ -144,9 +145,8 @@ fn validate_phone(phone: &str, _context: &()) -> garde::Result {
 }
 
 fn validate_optional_email(email: &str, _context: &()) -> garde::Result {
-    if email.is_empty() || garde::rules::email::parse_email(email).is_ok() {
-        Ok(())
-    } else {
-        Err(FieldErrorCode::InvalidEmail.into())
+    if !email.is_empty() {
+        EmailAddress::parse(email)?;
     }
+    Ok(())
 }

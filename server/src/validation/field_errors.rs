@@ -34,7 +34,7 @@ pub fn convert_serde_error(error: serde_path_to_error::Error<impl Display>) -> A
     }
 }
 
-pub fn join_path(parent: &str, name: &str) -> String {
+fn join_path(parent: &str, name: &str) -> String {
     if parent.is_empty() {
         name.to_owned()
     } else {

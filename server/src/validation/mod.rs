@@ -8,7 +8,7 @@ use actix_web::dev::Payload;
 use actix_web::error::JsonPayloadError;
 use actix_web::web::{Json, JsonConfig};
 use actix_web::{FromRequest, HttpRequest};
-use chrono::{DateTime, Datelike, NaiveDate, Utc};
+use chrono::{DateTime, Datelike, NaiveDate, Timelike, Utc};
 use futures_util::future::LocalBoxFuture;
 use garde::Validate;
 use serde::de::DeserializeOwned;
@@ -31,7 +31,7 @@ impl<T: DeserializeOwned + Validate<Context = ()>> FromRequest for ValidatedJson
         let body = Json::<Map<String, Value>>::from_request(request, payload);
         Box::pin(async move {
             let mut value = Value::Object(body.await?.into_inner());
-            normalize_strings(&mut value, "")?;
+            normalize_strings(&mut value, &mut String::new())?;
             Ok(Self(parse_and_validate(value)?))
         })
     }
@@ -80,7 +80,13 @@ pub fn validate_date(date: &NaiveDate, _: &()) -> garde::Result {
     }
 }
 
+/// Also refuses what PostgreSQL would round, so that two instants keep their order once stored.
 pub fn validate_instant(instant: &DateTime<Utc>, context: &()) -> garde::Result {
+    let is_leap_second = instant.nanosecond() >= 1_000_000_000;
+    let is_whole_microsecond = instant.nanosecond().is_multiple_of(1_000);
+    if is_leap_second || !is_whole_microsecond {
+        return Err(FieldErrorCode::Invalid.into());
+    }
     validate_date(&instant.date_naive(), context)
 }
 
@@ -101,20 +107,24 @@ fn parse_and_validate<'de, T: DeserializeOwned + Validate<Context = ()>>(
     Ok(parsed)
 }
 
-fn normalize_strings(value: &mut Value, path: &str) -> ApiResult<()> {
+/// `path` is one buffer for the whole body. A copy for each value would take quadratic time.
+fn normalize_strings(value: &mut Value, path: &mut String) -> ApiResult<()> {
+    let path_length = path.len();
     match value {
         Value::String(text) => {
-            refuse_nul(text, path)?;
+            refuse_nul(text, path.strip_prefix('.').unwrap_or(path))?;
             *text = text.trim().to_owned();
         }
         Value::Array(items) => {
             for (index, item) in items.iter_mut().enumerate() {
-                normalize_strings(item, &format!("{path}[{index}]"))?;
+                path.replace_range(path_length.., &format!("[{index}]"));
+                normalize_strings(item, path)?;
             }
         }
         Value::Object(fields) => {
             for (name, field) in fields {
-                normalize_strings(field, &field_errors::join_path(path, name))?;
+                path.replace_range(path_length.., &format!(".{name}"));
+                normalize_strings(field, path)?;
             }
         }
         Value::Null | Value::Bool(_) | Value::Number(_) => {}

@@ -71,6 +71,7 @@ async fn invalid_fields_are_named() {
             "invalid_area_code",
         ),
         (json!({"email": "ana@"}), "email", "invalid_email"),
+        (json!({"email": "ana@gmail"}), "email", "invalid_email"),
         (json!({"notes": "x".repeat(501)}), "notes", "too_long"),
     ];
 
