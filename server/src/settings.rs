@@ -48,6 +48,9 @@ pub struct Settings {
     /// Per facility.
     #[envconfig(from = "INVITATIONS_PER_HOUR", default = "20")]
     pub invitations_per_hour: NonZeroU32,
+    /// A slower request gets 503. The default is just under the app's own timeout of 8 s.
+    #[envconfig(from = "REQUEST_TIMEOUT_MS", default = "7000")]
+    pub request_timeout_ms: NonZeroU64,
     #[envconfig(from = "MAX_STREAMS_PER_FACILITY", default = "100")]
     pub max_streams_per_facility: NonZeroUsize,
     #[envconfig(from = "HEARTBEAT_INTERVAL_MS", default = "15000")]

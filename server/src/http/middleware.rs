@@ -14,8 +14,6 @@ use uuid::Uuid;
 use super::get_state;
 use crate::error::ApiError;
 
-/// Just under the app's own timeout of 8 s.
-const REQUEST_TIMEOUT: Duration = Duration::from_secs(7);
 const REQUEST_ID_HEADER: HeaderName = HeaderName::from_static("x-request-id");
 
 /// Answers with a problem document when the handler hangs or panics.
@@ -23,8 +21,9 @@ pub async fn contain_failures(
     request: ServiceRequest,
     next: Next<impl MessageBody>,
 ) -> Result<ServiceResponse<impl MessageBody>, Error> {
+    let timeout_ms = get_state(request.request()).settings.request_timeout_ms;
     let response = AssertUnwindSafe(next.call(request)).catch_unwind();
-    match tokio::time::timeout(REQUEST_TIMEOUT, response).await {
+    match tokio::time::timeout(Duration::from_millis(timeout_ms.get()), response).await {
         Ok(Ok(response)) => response,
         Ok(Err(_)) => Err(ApiError::Internal(anyhow!("the handler panicked")).into()),
         Err(_) => Err(ApiError::Unavailable(anyhow!("the request timed out")).into()),
@@ -63,9 +62,17 @@ pub async fn observe_request(
     });
     metrics.observe_request(&method, route, status, duration);
 
-    if let Ok(response) = &mut result {
-        let value = HeaderValue::try_from(request_id).expect("a UUID is a valid header value");
-        response.headers_mut().insert(REQUEST_ID_HEADER, value);
+    let value = HeaderValue::try_from(request_id).expect("a UUID is a valid header value");
+    match &mut result {
+        Ok(response) => {
+            response.headers_mut().insert(REQUEST_ID_HEADER, value);
+        }
+        Err(error) => error.add_response_mapper(move |mut response| {
+            response
+                .headers_mut()
+                .insert(REQUEST_ID_HEADER, value.clone());
+            response
+        }),
     }
     result
 }

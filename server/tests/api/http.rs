@@ -191,3 +191,28 @@ async fn response_must_not_be_cached() {
 
     assert_eq!(user.get("/me").await.headers["cache-control"], "no-store");
 }
+
+#[actix_web::test]
+async fn nested_nul_character_is_named_by_its_path() {
+    let (_app, user) = spawn_user().await;
+    let facility = build_facility(json!({ "openingHours": [{}, { "open": "08:00\0" }] }));
+
+    user.post("/facility", facility)
+        .await
+        .expect_field_error("openingHours[1].open", "invalid");
+}
+
+#[actix_web::test]
+async fn request_past_its_timeout_gets_503_with_its_request_id() {
+    let app = TestApp::spawn().await;
+    let instance = app.spawn_instance(&[("REQUEST_TIMEOUT_MS", "1")]);
+    instance.mailer.stop_responding();
+
+    let response = instance
+        .anonymous()
+        .post("/auth/request-code", json!({ "email": "ana@example.com" }))
+        .await;
+
+    assert!(response.headers.contains_key("x-request-id"));
+    response.expect_problem(503, "service_unavailable");
+}

@@ -35,12 +35,17 @@ impl Clock for FakeClock {
 #[derive(Default)]
 pub struct FakeMailer {
     sent: Mutex<Vec<Mail>>,
+    is_unresponsive: AtomicBool,
     is_refusing: AtomicBool,
 }
 
 impl FakeMailer {
     pub fn set_refusing(&self, is_refusing: bool) {
         self.is_refusing.store(is_refusing, Ordering::Relaxed);
+    }
+
+    pub fn stop_responding(&self) {
+        self.is_unresponsive.store(true, Ordering::Relaxed);
     }
 
     pub fn list_mail(&self, recipient: &str) -> Vec<Mail> {
@@ -58,6 +63,9 @@ impl FakeMailer {
 #[async_trait]
 impl Mailer for FakeMailer {
     async fn send(&self, mail: Mail) -> ApiResult<()> {
+        if self.is_unresponsive.load(Ordering::Relaxed) {
+            std::future::pending::<()>().await;
+        }
         if self.is_refusing.load(Ordering::Relaxed) {
             return Err(ApiError::Unavailable(anyhow!("refused by the test")));
         }
