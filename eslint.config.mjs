@@ -1,7 +1,7 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import prettierConfig from 'eslint-config-prettier/flat';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'mobile/test/**'];
 
@@ -27,7 +27,7 @@ export default defineConfig(
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
-    extends: [typescript.configs.recommended],
+    extends: [typescriptConfigs.recommended],
     settings: { 'import/resolver': { typescript: { project: 'mobile/tsconfig.base.json' } } },
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
@@ -70,6 +70,7 @@ export default defineConfig(
     files: ['mobile/{app,src}/**'],
     rules: { 'no-restricted-globals': ['error', 'document', 'localStorage', 'window', '__DEV__'] },
   },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Playwright's fixture callback is named `use`, like the React hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   prettierConfig,
