@@ -108,3 +108,18 @@ test("scrolling a customer's history loads its older pages", async ({ page, owne
     await expect(getButton(page, /Qua, 13\/01\/2027/)).toBeVisible({ timeout: 500 });
   }).toPass();
 });
+
+test("a new booking from the customer's screen starts with that customer", async ({
+  page,
+  owner,
+  signIn,
+}) => {
+  await createPricedArena(owner);
+  await signIn(owner.email);
+  await openCustomer(page, 'Ana Lima');
+
+  await getButton(page, 'Nova reserva').click();
+
+  await expect(getButton(page, 'Trocar cliente')).toBeVisible();
+  await expect(getVisibleText(page, '(11) 90000-0113').last()).toBeVisible();
+});
