@@ -53,15 +53,15 @@ pub async fn end_customer_series(
         load_facility_series(transaction.connection(), facility_id, Some(customer_id)).await?;
     for mut series in customer_series {
         let items = load_series_bookings(transaction.connection(), facility_id, series.id).await?;
-        erase_notes_of_handed_over_games(transaction, &series, &items).await?;
+        erase_notes_of_reassigned_games(transaction, &series, &items).await?;
         series.note.clear();
         save_ending(transaction, series, &items, |item| item.is_replaceable(now)).await?;
     }
     Ok(())
 }
 
-/// A game that was handed to another customer still has its copy of the series' note.
-async fn erase_notes_of_handed_over_games(
+/// A game that was reassigned to another customer still has its copy of the series' note.
+async fn erase_notes_of_reassigned_games(
     transaction: &mut FacilityTransaction,
     series: &BookingSeries,
     items: &[SeriesBooking],

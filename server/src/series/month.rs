@@ -148,7 +148,7 @@ pub async fn pay_month(
     Ok(())
 }
 
-/// An occurrence that was handed to another customer is billed to them, not to the series.
+/// An occurrence that was reassigned to another customer is billed to them, not to the series.
 fn is_billed_in(booking: &Booking, series: &BookingSeries, month: Month) -> bool {
     month.contains(booking.business_date) && booking.customer_id == series.customer_id
 }

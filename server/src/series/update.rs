@@ -25,7 +25,7 @@ pub struct UpdatePlan {
     edits: Vec<BookingEdit>,
     /// The occurrences whose new slot is taken. They stay in place and become exceptions.
     conflicting_bookings: Vec<Booking>,
-    /// The chosen booking, when its new slot becomes the series' schedule. One that was handed to
+    /// The chosen booking, when its new slot becomes the series' schedule. One that was reassigned to
     /// another customer stays an exception.
     regular_booking_id: Option<Uuid>,
 }

@@ -2,11 +2,15 @@
 
 use std::io::Read;
 
+use actix_web::test::{TestRequest, init_service, try_call_service};
+use actix_web::{HttpResponse, web};
 use flate2::read::GzDecoder;
+use quadrario_server::application::build_app;
 use reqwest::Method;
 use serde_json::{Value, json};
+use uuid::Uuid;
 
-use crate::builders::{build_facility, spawn_facility};
+use crate::builders::{build_facility, merge, spawn_facility};
 use crate::support::{TestApp, TestResponse, TestUser};
 
 async fn spawn_user() -> (TestApp, TestUser) {
@@ -107,6 +111,16 @@ async fn nul_character_is_invalid() {
 }
 
 #[actix_web::test]
+async fn nested_nul_character_is_named_by_its_path() {
+    let (_app, user) = spawn_user().await;
+    let facility = build_facility(json!({ "openingHours": [{}, { "open": "08:00\0" }] }));
+
+    user.post("/facility", facility)
+        .await
+        .expect_field_error("openingHours[1].open", "invalid");
+}
+
+#[actix_web::test]
 async fn text_is_trimmed_before_it_is_validated() {
     let (_app, user) = spawn_user().await;
 
@@ -123,6 +137,28 @@ async fn length_counts_characters_rather_than_bytes() {
     rename(&user, "ç".repeat(81))
         .await
         .expect_field_error("name", "too_long");
+}
+
+#[actix_web::test]
+async fn instant_that_the_database_cannot_store_is_invalid() {
+    let (_app, facility) = spawn_facility().await;
+    for (starts_at, ends_at, field) in [
+        ("21:00:00", "21:00:00.0000001", "endsAt"),
+        ("20:59:60", "21:00:00", "startsAt"),
+    ] {
+        let period = json!({
+            "startsAt": format!("2026-03-02T{starts_at}Z"), "endsAt": format!("2026-03-02T{ends_at}Z"),
+        });
+        let closure =
+            json!({ "id": Uuid::new_v4(), "courtIds": [facility.court["id"]], "reason": "Chuva" });
+
+        let response = facility
+            .owner
+            .post("/court-closures", merge(closure, period))
+            .await;
+
+        response.expect_field_error(field, "invalid");
+    }
 }
 
 #[actix_web::test]
@@ -193,16 +229,6 @@ async fn response_must_not_be_cached() {
 }
 
 #[actix_web::test]
-async fn nested_nul_character_is_named_by_its_path() {
-    let (_app, user) = spawn_user().await;
-    let facility = build_facility(json!({ "openingHours": [{}, { "open": "08:00\0" }] }));
-
-    user.post("/facility", facility)
-        .await
-        .expect_field_error("openingHours[1].open", "invalid");
-}
-
-#[actix_web::test]
 async fn request_past_its_timeout_gets_503_with_its_request_id() {
     let app = TestApp::spawn().await;
     let instance = app.spawn_instance(&[("REQUEST_TIMEOUT_MS", "1")]);
@@ -215,4 +241,20 @@ async fn request_past_its_timeout_gets_503_with_its_request_id() {
 
     assert!(response.headers.contains_key("x-request-id"));
     response.expect_problem(503, "service_unavailable");
+}
+
+#[actix_web::test]
+async fn panic_in_a_handler_is_an_internal_error() {
+    let app = TestApp::spawn().await;
+    let handler = web::to(async || -> HttpResponse { panic!("a defect in the handler") });
+    let service = init_service(build_app(app.state.clone()).route("/panic", handler)).await;
+
+    let result = try_call_service(&service, TestRequest::with_uri("/panic").to_request()).await;
+
+    let response = result.err().unwrap().error_response();
+    assert_eq!(response.status(), 500);
+    assert_eq!(
+        response.headers().get("content-type").unwrap(),
+        "application/problem+json"
+    );
 }

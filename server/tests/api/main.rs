@@ -18,6 +18,7 @@ mod events;
 mod export;
 mod facility;
 mod faults;
+mod feature_interactions;
 mod http;
 mod inbox;
 mod openapi;

@@ -4,7 +4,7 @@ use quadrario_server::clock::Clock;
 use reqwest::Method;
 use serde_json::{Value, json};
 
-use crate::support::{TestApp, TestResponse, instant};
+use crate::support::{TestApp, TestResponse, parse_instant};
 
 async fn spawn_session() -> (TestApp, Value) {
     let app = TestApp::spawn().await;
@@ -179,7 +179,7 @@ async fn access_record_is_kept_for_six_months() {
     let (app, _) = spawn_session().await;
 
     for (now, expected_count) in [("2026-09-02T12:00:00Z", 1), ("2026-09-02T12:00:01Z", 0)] {
-        app.clock.set(instant(now));
+        app.clock.set(parse_instant(now));
         app.run_jobs().await;
         assert_eq!(
             app.count_rows("access_records").await,

@@ -27,7 +27,7 @@ async fn update_court(facility: &TestFacility, court: &Value, fields: Value) {
 }
 
 /// Gives the series' first game to a new customer, and returns it.
-async fn hand_over_first_game(facility: &TestFacility, series: &Value) -> Value {
+async fn reassign_first_game(facility: &TestFacility, series: &Value) -> Value {
     let customer = facility.create_customer(json!({"name": "Davi Melo"})).await;
     let games = get_games(facility, series).await;
     facility
@@ -213,10 +213,10 @@ async fn renaming_an_inactive_court_deletes_no_game() {
 }
 
 #[actix_web::test]
-async fn deleting_the_customer_keeps_a_game_that_was_handed_over_and_then_moved() {
+async fn deleting_the_customer_keeps_a_game_that_was_reassigned_and_then_moved() {
     let (_app, facility) = spawn_facility().await;
     let series = create_series(&facility, json!({})).await;
-    let game = hand_over_first_game(&facility, &series).await;
+    let game = reassign_first_game(&facility, &series).await;
     let period = build_period("2026-03-05 21:00", "2026-03-05 22:00");
     update_series(&facility, &series, &game, period).await;
 
@@ -226,10 +226,10 @@ async fn deleting_the_customer_keeps_a_game_that_was_handed_over_and_then_moved(
 }
 
 #[actix_web::test]
-async fn deleting_the_customer_erases_the_series_note_from_a_game_that_was_handed_over() {
+async fn deleting_the_customer_erases_the_series_note_from_a_game_that_was_reassigned() {
     let (_app, facility) = spawn_facility().await;
     let series = create_series(&facility, json!({"note": "Carla joga com o irmão"})).await;
-    let game = hand_over_first_game(&facility, &series).await;
+    let game = reassign_first_game(&facility, &series).await;
 
     delete_customer(&facility).await;
 

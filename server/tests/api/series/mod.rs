@@ -4,6 +4,7 @@ mod creation;
 mod ending;
 mod extension;
 mod month;
+mod pricing;
 mod update;
 
 use serde_json::{Value, json};

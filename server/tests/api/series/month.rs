@@ -55,7 +55,7 @@ async fn balance_leaves_out_cancelled_games_and_deposits() {
 }
 
 #[actix_web::test]
-async fn game_handed_to_another_customer_is_not_billed_to_the_series() {
+async fn game_reassigned_to_another_customer_is_not_billed_to_the_series() {
     let (_app, facility) = spawn_facility().await;
     let series = create_series(&facility, json!({})).await;
     let other_customer = facility

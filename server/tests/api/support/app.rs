@@ -13,7 +13,7 @@ use tracing_subscriber::filter::LevelFilter;
 use uuid::Uuid;
 
 use super::fakes::{FakeClock, FakeMailer, FakePushSender};
-use super::{TestClient, TestDatabase, TestUser, instant};
+use super::{TestClient, TestDatabase, TestUser, parse_instant};
 
 /// Monday 09:00 in São Paulo.
 const START_INSTANT: &str = "2026-03-02T12:00:00Z";
@@ -51,7 +51,7 @@ impl TestApp {
             .try_init();
         Self::start(
             Arc::new(TestDatabase::create_migrated().await),
-            Arc::new(FakeClock::new(instant(START_INSTANT))),
+            Arc::new(FakeClock::new(parse_instant(START_INSTANT))),
             variables,
         )
     }

@@ -21,7 +21,7 @@ use tokio::time::{interval, timeout};
 /// Only turns a hang into a failure. No test measures time.
 pub const HANG_TIMEOUT: Duration = Duration::from_secs(60);
 
-pub fn instant(rfc3339: &str) -> DateTime<Utc> {
+pub fn parse_instant(rfc3339: &str) -> DateTime<Utc> {
     rfc3339.parse().unwrap()
 }
 
