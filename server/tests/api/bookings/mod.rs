@@ -2,6 +2,7 @@ mod conflicts;
 mod creation;
 mod edits;
 mod idempotency;
+mod invalid_input;
 mod isolation;
 mod pricing;
 mod statuses;
