@@ -39,13 +39,33 @@ async fn no_value_of_any_field_causes_a_server_error() {
     let booking_path = build_path("/bookings", &booking);
     let requests = [
         (Method::POST, "/bookings".to_owned(), new_booking),
-        (Method::POST, format!("{booking_path}/payments"), build_payment(100)),
+        (
+            Method::POST,
+            format!("{booking_path}/payments"),
+            build_payment(100),
+        ),
         (Method::PATCH, booking_path, booking_update),
         (Method::PATCH, build_path("/blocks", &block), block),
-        (Method::PATCH, build_path("/customers", &arena.customer), arena.customer.clone()),
-        (Method::PATCH, build_path("/price-rules", &arena.price_rule), arena.price_rule.clone()),
-        (Method::PATCH, build_path("/courts", &arena.court), arena.court.clone()),
-        (Method::PATCH, "/facility".to_owned(), arena.facility.clone()),
+        (
+            Method::PATCH,
+            build_path("/customers", &arena.customer),
+            arena.customer.clone(),
+        ),
+        (
+            Method::PATCH,
+            build_path("/price-rules", &arena.price_rule),
+            arena.price_rule.clone(),
+        ),
+        (
+            Method::PATCH,
+            build_path("/courts", &arena.court),
+            arena.court.clone(),
+        ),
+        (
+            Method::PATCH,
+            "/facility".to_owned(),
+            arena.facility.clone(),
+        ),
     ];
 
     for (method, path, valid_body) in requests {
@@ -53,7 +73,8 @@ async fn no_value_of_any_field_causes_a_server_error() {
             for value in list_unusual_values() {
                 // A used id or a stale version would be answered before the field is looked at.
                 let version = arena.get_booking(&booking).await["version"].take();
-                let ids = json!({"id": Uuid::new_v4(), "requestId": Uuid::new_v4(), "version": version});
+                let ids =
+                    json!({"id": Uuid::new_v4(), "requestId": Uuid::new_v4(), "version": version});
                 let body = merge(merge(valid_body.clone(), ids), json!({field: value}));
 
                 let response = match method {
@@ -61,7 +82,10 @@ async fn no_value_of_any_field_causes_a_server_error() {
                     _ => arena.owner.patch(&path, body).await,
                 };
 
-                assert!(response.status < 500, "{method} {path} with {field} = {value}");
+                assert!(
+                    response.status < 500,
+                    "{method} {path} with {field} = {value}"
+                );
             }
         }
     }
