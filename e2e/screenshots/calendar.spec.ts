@@ -46,6 +46,12 @@ test.describe('demo arena', () => {
     await page.getByPlaceholder('Buscar por nome ou telefone').fill('Caio Nunes');
     await pickCustomer(page, 'Caio Nunes');
     await captureScreen(page, 'booking-editor-form');
+    await page.getByRole('button', { name: 'Alterar valor' }).click();
+    await captureScreen(page, 'booking-editor-override');
+    await page.getByRole('button', { name: /^Quadra:/ }).click();
+    await expect(page.getByRole('radio', { name: 'Areia 1' })).toBeInViewport();
+    await captureScreen(page, 'booking-editor-court-sheet');
+    await page.getByRole('radio', { name: /^Society/ }).click();
 
     await page.getByRole('button', { name: /^Data e horário/ }).click();
     await expect(page.getByText(/^Horários livres para/)).toBeInViewport();

@@ -191,6 +191,52 @@ test('an offline booking that lost its slot opens for rescheduling', async ({
   expect((await owner.getSchedule()).bookings).toHaveLength(2);
 });
 
+test('a booking moves to another month and court through the time sheet', async ({
+  page,
+  owner,
+  signIn,
+}) => {
+  const arena = await createArena(owner);
+  const otherCourt = await owner.createCourt({ name: 'Society', sports: ['soccer'] });
+  await owner.createPriceRule();
+  await owner.createBooking({ ...arena, start: '10:00', end: '11:00' });
+  await signIn(owner.email);
+  await openEditForm(page, 'Ana Lima');
+
+  await page.getByRole('button', { name: /^Data e horário/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Escolher data/ })
+    .click();
+  await page.getByRole('button', { name: 'Próximo mês' }).click();
+  await page.getByRole('button', { name: '26/02/2027' }).click();
+  await page.getByRole('radio', { name: 'Society' }).click();
+  await page.getByRole('radio', { name: '09:00' }).click();
+  await saveBooking(page);
+
+  await expect(page.getByText('Reserva salva')).toBeVisible();
+  expect((await owner.getSchedule('2027-02-26')).bookings).toMatchObject([
+    { courtId: otherCourt.id, sport: 'soccer' },
+  ]);
+});
+
+test('closing the editor with a half-typed customer asks before discarding', async ({
+  page,
+  owner,
+  signIn,
+}) => {
+  await createArena(owner);
+  await signIn(owner.email);
+  await getFreeSlot(page, '10:00').click();
+  await page.getByRole('button', { name: 'Novo cliente' }).click();
+  await page.getByRole('textbox', { name: 'Nome' }).fill('João');
+
+  await page.getByRole('button', { name: 'Fechar' }).click();
+  await page.getByRole('button', { name: 'Continuar editando' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Nome' })).toHaveValue('João');
+});
+
 test('closing the editor with a chosen customer asks before discarding', async ({
   page,
   owner,

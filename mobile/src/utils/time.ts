@@ -59,7 +59,7 @@ function toWallClock(instant: Instant, timezone: string): Date {
 }
 
 function toUtcDate(date: Date): LocalDate {
-return date.toISOString().slice(0, DATE_FORMAT.length);
+  return date.toISOString().slice(0, DATE_FORMAT.length);
 }
 
 /** Returns the epoch milliseconds of `minute` after midnight of `date`; `minute` may exceed 1440. */
@@ -81,7 +81,9 @@ export function getMinuteOfDay(instant: Instant, timezone: string): number {
 
 /** Minute 0 is Sunday 00:00 in `timezone`. */
 export function getMinuteOfWeek(instant: Instant, timezone: string): number {
-  return toWallClock(instant, timezone).getUTCDay() * MINUTES_PER_DAY + getMinuteOfDay(instant, timezone);
+  return (
+    toWallClock(instant, timezone).getUTCDay() * MINUTES_PER_DAY + getMinuteOfDay(instant, timezone)
+  );
 }
 
 export function countMinutesBetween(start: Instant, end: Instant): number {

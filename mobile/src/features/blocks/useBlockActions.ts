@@ -39,14 +39,14 @@ export function useBlockActions(): BlockActions {
     async function runUndoableWrite(
       message: string,
       write: () => Promise<unknown>,
-      undo: () => Promise<unknown>,
+      undo: (() => Promise<unknown>) | undefined,
     ): Promise<boolean> {
       haptics.playImpact();
       const isWritten = await runWrite(write);
       if (isWritten) {
         showToast({
           message,
-          action: { label: t('common:undo'), onPress: () => void runWrite(undo) },
+          action: undo && { label: t('common:undo'), onPress: () => void runWrite(undo) },
         });
       }
       return isWritten;
@@ -62,12 +62,15 @@ export function useBlockActions(): BlockActions {
           () => deleteBlock(id),
         );
       },
-      removeBlock: ({ id, courtId, startsAt, endsAt, reason }) =>
+      removeBlock: ({ id, courtId, startsAt, endsAt, reason, closureId }) =>
         runUndoableWrite(
           t('unblockedToast'),
           () => deleteBlock(id),
-          // The server never restores a deleted id, so the undo creates an equal block.
-          () => createBlock({ id: createId(), courtId, startsAt, endsAt, reason }),
+          // The server never restores a deleted id, so the undo creates an equal block. That block
+          // would not belong to the closure, and would stay when the closure is lifted.
+          closureId
+            ? undefined
+            : () => createBlock({ id: createId(), courtId, startsAt, endsAt, reason }),
         ),
     };
   }, [createBlock, deleteBlock, haptics, showToast, t]);

@@ -12,6 +12,12 @@ import { getSlotInterval } from './bookingForm';
 import type { BookingPrice } from './bookingPrice';
 import type { BookingForm } from './useBookingForm';
 
+interface PriceProps {
+  editor: BookingForm;
+  price: BookingPrice;
+  quote: PriceQuote;
+}
+
 /** The live price with its breakdown, or the field for a manual one. */
 export function PriceSummary({ editor }: { editor: BookingForm }): ReactElement | null {
   const { t } = useTranslation('bookingEditor');
@@ -30,95 +36,124 @@ export function PriceSummary({ editor }: { editor: BookingForm }): ReactElement 
         />
       )}
       {price.source === 'manual' ? (
-        <Row align="flex-start" gap="xs">
-          <Column flex>
-            <FormMoneyField
-              control={editor.form.control}
-              name="manualPrice"
-              label={t('price.label')}
-              hint={
-                quote.totalCents === null
-                  ? t('price.requiredHint')
-                  : t('price.calculatedHint', { price: formatMoney(quote.totalCents) })
-              }
-              autoFocus={isOverrideRequested}
-              onBlur={() => setIsOverrideRequested(false)}
-            />
-          </Column>
-          {quote.totalCents !== null && (
-            <Column style={styles.undoButton}>
-              <IconButton
-                icon="arrow-undo-outline"
-                aria-label={t('price.useCalculated')}
-                onPress={() => setManualPrice(null)}
-              />
-            </Column>
-          )}
-        </Row>
+        <ManualPriceField
+          editor={editor}
+          calculatedCents={quote.totalCents}
+          autoFocus={isOverrideRequested}
+          onBlur={() => setIsOverrideRequested(false)}
+        />
       ) : (
-        <Row gap="none" style={styles.total}>
-          <PriceBreakdown editor={editor} price={price} quote={quote} />
-          <Text variant="title" tabular aria-live="polite" style={styles.amount}>
-            {formatMoney(price.cents ?? 0)}
-          </Text>
-          {editor.canOverridePrice && (
-            <Column style={styles.editButton}>
-              <IconButton
-                icon="pencil"
-                color="primary"
-                aria-label={t('price.change')}
-                onPress={() => {
-                  setIsOverrideRequested(true);
-                  setManualPrice(price.cents);
-                }}
-              />
-            </Column>
-          )}
-        </Row>
+        <PriceTotal
+          editor={editor}
+          price={price}
+          quote={quote}
+          onOverride={() => {
+            setIsOverrideRequested(true);
+            setManualPrice(price.cents);
+          }}
+        />
       )}
     </>
   );
 }
 
-interface PriceBreakdownProps {
+interface ManualPriceFieldProps {
   editor: BookingForm;
-  price: BookingPrice;
-  quote: PriceQuote;
+  calculatedCents: number | null;
+  autoFocus: boolean;
+  onBlur: () => void;
 }
 
-function PriceBreakdown({ editor, price, quote }: PriceBreakdownProps): ReactElement {
+function ManualPriceField({
+  editor,
+  calculatedCents,
+  ...inputProps
+}: ManualPriceFieldProps): ReactElement {
+  const { t } = useTranslation('bookingEditor');
+  return (
+    <Row align="flex-start" gap="xs">
+      <Column flex>
+        <FormMoneyField
+          {...inputProps}
+          control={editor.form.control}
+          name="manualPrice"
+          label={t('price.label')}
+          hint={
+            calculatedCents === null
+              ? t('price.requiredHint')
+              : t('price.calculatedHint', { price: formatMoney(calculatedCents) })
+          }
+        />
+      </Column>
+      {calculatedCents !== null && (
+        <Column style={styles.undoButton}>
+          <IconButton
+            icon="arrow-undo-outline"
+            aria-label={t('price.useCalculated')}
+            onPress={() => editor.setManualPrice(null)}
+          />
+        </Column>
+      )}
+    </Row>
+  );
+}
+
+function PriceTotal({
+  editor,
+  price,
+  quote,
+  onOverride,
+}: PriceProps & { onOverride: () => void }): ReactElement {
   const { t } = useTranslation('bookingEditor');
   const { timezone } = editor.context.facility;
+  // A stored price may come from earlier rules, which the current parts would not add up to.
+  const parts = price.cents === quote.totalCents ? quote.parts : [];
+  const lines = parts.map(({ start, end, pricePerHourCents }) =>
+    t('price.part', {
+      range: formatTimeRange(start, end, timezone),
+      price: formatMoney(pricePerHourCents ?? 0),
+    }),
+  );
+  const hasBreakdown = lines.length > 1;
 
-  function listLines(): string[] {
-    // A stored price may come from earlier rules, which the current parts would not add up to.
-    if (price.cents === quote.totalCents) {
-      return quote.parts.map(({ start, end, pricePerHourCents }) =>
-        t('price.part', {
-          range: formatTimeRange(start, end, timezone),
-          price: formatMoney(pricePerHourCents ?? 0),
-        }),
-      );
-    }
-    const interval = getSlotInterval(editor.values.slot);
-    const range = interval ? formatTimeRange(interval.start, interval.end, timezone) : '';
-    const isManual = price.source === 'stored' && editor.baseBooking?.priceOverridden;
-    return [isManual ? t('price.manual', { range }) : range];
-  }
+  const interval = getSlotInterval(editor.values.slot);
+  const range = interval ? formatTimeRange(interval.start, interval.end, timezone) : '';
+  const isStoredManually = price.source === 'stored' && editor.baseBooking?.priceOverridden;
+  const caption = lines[0] ?? (isStoredManually ? t('price.manual', { range }) : range);
 
   return (
-    <Column flex gap="none">
-      {listLines().map((line) => (
-        <Text key={line} variant="secondary">
-          {line}
+    <Column gap="none">
+      {hasBreakdown &&
+        lines.map((line) => (
+          <Text key={line} variant="secondary">
+            {line}
+          </Text>
+        ))}
+      <Row gap="none" style={styles.total}>
+        <Text variant={hasBreakdown ? 'bodyStrong' : 'secondary'} style={styles.caption}>
+          {hasBreakdown ? t('price.total') : caption}
         </Text>
-      ))}
+        <Text variant="title" tabular aria-live="polite" style={styles.amount}>
+          {formatMoney(price.cents ?? 0)}
+        </Text>
+        {editor.canOverridePrice && (
+          <Column style={styles.editButton}>
+            <IconButton
+              icon="pencil"
+              color="primary"
+              aria-label={t('price.change')}
+              onPress={onOverride}
+            />
+          </Column>
+        )}
+      </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   total: { minHeight: 36 },
+  caption: { flex: 1 },
   amount: { flexShrink: 0, marginLeft: spacing.sm },
   editButton: { marginVertical: -spacing.xs, marginRight: -spacing.sm },
   undoButton: { marginTop: 28, marginRight: -spacing.sm },

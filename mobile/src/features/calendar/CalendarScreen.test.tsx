@@ -68,7 +68,7 @@ describe('grid', () => {
   it('offers no slot on a past date', async () => {
     await renderScreen(<CalendarScreen />, { params: { date: '2027-01-12' } });
 
-    expect(screen.getByText(/já passou/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Dia encerrado/)).toBeOnTheScreen();
     expect(queryFreeSlots()).toEqual([]);
   });
 
@@ -165,6 +165,14 @@ describe('blocking', () => {
     const [request] = server.getRequests('POST /blocks');
     expect(request?.body).toMatchObject({ startsAt: block.startsAt, reason: 'Aula' });
     expect(request?.body.id).not.toBe(block.id);
+  });
+
+  it("opens the editor instead of removing a closure's block", async () => {
+    await renderScreen(<CalendarScreen />, { blocks: [buildBlock({ closureId: 'closure-1' })] });
+
+    fireEvent(screen.getByLabelText(/^Bloqueado,/), 'longPress');
+
+    expect(router.push).toHaveBeenCalledWith('/blocks/block-1');
   });
 
   it('says so when the slot was taken meanwhile', async () => {

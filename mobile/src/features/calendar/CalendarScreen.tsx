@@ -31,21 +31,24 @@ export function CalendarScreen(): ReactElement {
   const config = useFacilityConfig();
   const today = useToday();
   const date = useSelectedDate(today);
-  const { schedule } = useDaySchedule(date);
+  const { schedule, status } = useDaySchedule(date);
   const summarySheet = useDisclosure();
+  const hasCourts = config.courts.length > 0;
   const hasActiveCourt = listActiveCourts(config.courts).length > 0;
   const usage = useMemo(
     () => (schedule && hasActiveCourt ? measureDayUsage(config, date, schedule) : null),
     [config, date, hasActiveCourt, schedule],
   );
   const share = { percent: usage?.bookedPercent ?? 0 };
+  // The other states have their own action, which the button would cover on a small screen.
+  const showsFab = usage !== null || (hasActiveCourt && status === 'loading');
   const firstBookableDate = date < today ? today : date;
 
   return (
     <Screen
       title={config.facility.name}
       navigation="none"
-      headerBorder={false}
+      headerBorder={!hasCourts}
       scrollable={false}
       padded={false}
       actions={
@@ -68,7 +71,7 @@ export function CalendarScreen(): ReactElement {
         </>
       }
       fab={
-        hasActiveCourt && (
+        showsFab && (
           <Fab
             icon="add"
             aria-label={t('newBooking')}
@@ -77,35 +80,37 @@ export function CalendarScreen(): ReactElement {
         )
       }
     >
-      <View style={styles.dateBar}>
-        <DateBar
-          date={date}
-          today={today}
-          onSelect={selectCalendarDate}
-          trailing={
-            <Row gap="xs">
-              {date !== today && (
-                <Touchable
-                  aria-label={t('common:today')}
-                  hitSlop={PILL_HIT_SLOP}
-                  onPress={() => selectCalendarDate(today)}
-                >
-                  <Badge tone="neutral" label={t('common:today')} />
-                </Touchable>
-              )}
-              {usage && (
-                <Touchable
-                  aria-label={t('summary.open', { share: t('bookedShare', share) })}
-                  hitSlop={PILL_HIT_SLOP}
-                  onPress={summarySheet.open}
-                >
-                  <Badge label={t(date === today ? 'bookedShare' : 'bookedShareShort', share)} />
-                </Touchable>
-              )}
-            </Row>
-          }
-        />
-      </View>
+      {hasCourts && (
+        <View style={styles.dateBar}>
+          <DateBar
+            date={date}
+            today={today}
+            onSelect={selectCalendarDate}
+            trailing={
+              <Row gap="xs">
+                {date !== today && (
+                  <Touchable
+                    aria-label={t('common:today')}
+                    hitSlop={PILL_HIT_SLOP}
+                    onPress={() => selectCalendarDate(today)}
+                  >
+                    <Badge tone="neutral" label={t('common:today')} />
+                  </Touchable>
+                )}
+                {usage && (
+                  <Touchable
+                    aria-label={t('summary.open', { share: t('bookedShare', share) })}
+                    hitSlop={PILL_HIT_SLOP}
+                    onPress={summarySheet.open}
+                  >
+                    <Badge label={t(date === today ? 'bookedShare' : 'bookedShareShort', share)} />
+                  </Touchable>
+                )}
+              </Row>
+            }
+          />
+        </View>
+      )}
       <DayView date={date} today={today} onShowCancelled={summarySheet.open} />
       <DaySummarySheet
         isOpen={summarySheet.isOpen}

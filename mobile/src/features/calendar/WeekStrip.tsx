@@ -51,7 +51,7 @@ export function WeekStrip({ date, today, minDate, onSelect }: WeekStripProps): R
   }
 
   const swipe = Gesture.Pan()
-    .withTestId('week-swipe')
+
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => offset.set(translationX))
     .onEnd(({ translationX }, isCompleted) => {

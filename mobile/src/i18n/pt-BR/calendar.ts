@@ -11,7 +11,7 @@ export default {
   bookedShare: '{{percent}}% reservado',
   bookedShareShort: '{{percent}}%',
   closed: 'Fechado',
-  pastDate: 'Este dia já passou e não recebe novas reservas.',
+  pastDate: 'Dia encerrado: sem novas reservas.',
   inactiveCourt: 'Inativa',
   moreSports: '{{sport}} +{{extraCount}}',
   freeSlot: 'Horário livre',

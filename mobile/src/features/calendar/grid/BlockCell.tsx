@@ -10,8 +10,9 @@ import { colors } from '@/constants/theme';
 import { toInterval } from '@/utils/interval';
 import { formatTimeRange } from '@/utils/time';
 
-import { type CellProps, cellStyles, countCellLines, getCellFrame } from './cell';
+import { type CellProps, cellStyles, countCellLines, getCellFrame, getCellTextWidth } from './cell';
 import { CellText } from './CellText';
+import { shortenWords } from './shortenWords';
 
 const STRIPE_WIDTH = 6;
 const MAX_REASON_LINES = 4;
@@ -36,7 +37,9 @@ export function BlockCell({
     Math.min(interval.end, layout.end),
     timezone,
   );
-  const removeBlock = (): void => onRemove(block);
+  const openEditor = (): void => router.push(`/blocks/${block.id}`);
+  // Removing a closure's block cannot be undone, so it takes a deliberate tap in the editor.
+  const removeBlock = block.closureId ? openEditor : (): void => onRemove(block);
 
   return (
     <Touchable
@@ -45,7 +48,7 @@ export function BlockCell({
       accessibilityActions={[{ name: 'unblock', label: t('unblockAction') }]}
       onAccessibilityAction={removeBlock}
       onLongPress={removeBlock}
-      onPress={() => router.push(`/blocks/${block.id}`)}
+      onPress={openEditor}
       style={[cellStyles.cell, styles.block, frame]}
     >
       <Stripes />
@@ -55,7 +58,7 @@ export function BlockCell({
           tone="neutral"
           numberOfLines={Math.min(countCellLines(layout, frame) - 1, MAX_REASON_LINES)}
         >
-          {block.reason}
+          {shortenWords(block.reason, getCellTextWidth(layout))}
         </CellText>
       ) : null}
       <CellText tone="neutral">{t('blocked')}</CellText>

@@ -11,14 +11,15 @@ import { useCustomer } from '@/sync';
 import { getSportLabel } from '@/utils/sports';
 import { countMinutesBetween, formatDuration, formatTime, formatTimeRange } from '@/utils/time';
 
-import { type CellProps, cellStyles, countCellLines, getCellFrame } from './cell';
+import { type CellProps, cellStyles, countCellLines, getCellFrame, getCellTextWidth } from './cell';
 import { CellText } from './CellText';
 import { type GridBooking, MARKER_ICONS } from './gridBooking';
+import { shortenWords } from './shortenWords';
 
 const MAX_NAME_LINES = 3;
-/** The narrowest column that fits "18:00 · 1h30". */
-const MIN_WIDTH_FOR_DURATION = 84;
-const MIN_WIDTH_FOR_SPORT = 170;
+/** The text width that fits "18:00 · 1h30". */
+const MIN_WIDTH_FOR_DURATION = 70;
+const MIN_WIDTH_FOR_SPORT = 156;
 
 export function BookingCell({
   court,
@@ -33,7 +34,7 @@ export function BookingCell({
   const frame = getCellFrame(layout, booking);
   // One line is for the icons, and one for the time when the name keeps at least one.
   const textLineCount = countCellLines(layout, frame) - 1;
-  const textWidth = isRejected ? 0 : layout.columnWidth / layout.fontScale;
+  const textWidth = isRejected ? 0 : getCellTextWidth(layout);
   const isWide = textWidth >= MIN_WIDTH_FOR_SPORT;
   const details = [
     formatTime(start, timezone),
@@ -64,9 +65,9 @@ export function BookingCell({
       <CellText
         isTitle
         tone={tone}
-        numberOfLines={Math.min(Math.max(textLineCount - 1, 1), MAX_NAME_LINES)}
+        numberOfLines={isRejected ? 1 : Math.min(Math.max(textLineCount - 1, 1), MAX_NAME_LINES)}
       >
-        {name}
+        {isRejected ? name : shortenWords(name, textWidth)}
       </CellText>
       {textLineCount > 1 && <CellText tone={tone}>{details.filter(Boolean).join(' · ')}</CellText>}
       <View style={styles.icons}>

@@ -8,6 +8,8 @@ import { type Frame, getFrame, type GridLayout } from './gridLayout';
 
 const CELL_INSET = 2;
 const CELL_PADDING = 4;
+/** The column's rule, and a cell's insets, status border and padding. */
+const CELL_HORIZONTAL_MARGINS = 14;
 
 export const CELL_LINE_HEIGHT = 15;
 
@@ -25,6 +27,11 @@ export function getCellFrame(layout: GridLayout, interval: Interval): Frame {
 /** Returns how many lines of text fit in a cell. */
 export function countCellLines(layout: GridLayout, frame: Frame): number {
   return Math.floor((frame.height - 2 * CELL_PADDING) / (CELL_LINE_HEIGHT * layout.fontScale));
+}
+
+/** Returns the width left for text in a cell, at the default font scale. */
+export function getCellTextWidth(layout: GridLayout): number {
+  return (layout.columnWidth - CELL_HORIZONTAL_MARGINS) / layout.fontScale;
 }
 
 export const cellStyles = StyleSheet.create({
