@@ -33,7 +33,6 @@ const palette = {
 export const colors = {
   primary: palette.green700,
   primaryDark: palette.green800,
-  primaryDeep: palette.green950,
   primaryTint: palette.green50,
   primarySoft: palette.green100,
   primaryBright: palette.green600,
@@ -56,7 +55,6 @@ export const colors = {
 
   danger: palette.red600,
   dangerTint: palette.red50,
-  warningText: palette.amber900,
   warningTint: palette.amber100,
 } as const;
 

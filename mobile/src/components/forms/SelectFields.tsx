@@ -28,7 +28,7 @@ interface SelectFieldProps extends PickerFieldProps {
 }
 
 /** Looks like a text field and opens a picker. */
-export function SelectField({
+function SelectField({
   value,
   placeholder,
   icon,

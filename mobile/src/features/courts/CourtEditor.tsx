@@ -45,7 +45,8 @@ export function CourtEditor({
   const goBack = useGoBack();
   const otherCourts = useCourts().filter(({ id }) => id !== courtId);
   const form = useForm({
-    resolver: valibotResolver(createCourtSchema(otherCourts)),
+    // The sports rule spans two fields, so it is skipped after a name error unless the pipe continues.
+    resolver: valibotResolver(createCourtSchema(otherCourts), { abortPipeEarly: false }),
     defaultValues: {
       name: court?.name ?? '',
       sports: court?.sports ?? [],
