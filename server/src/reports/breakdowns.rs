@@ -186,9 +186,7 @@ pub fn build_sport_figures(
         let (revenue_cents, booked_minutes) = totals.entry(sport).or_default();
         *revenue_cents += group.revenue_cents;
         if let Some(day) = court_days.get(&(group.business_date, group.court_id)) {
-            *booked_minutes += group
-                .get_booked_half_hours()
-                .count_minutes_in(&day.open_minutes);
+            *booked_minutes += group.booked.count_minutes_in(&day.open_minutes);
         }
     }
     let mut sports: Vec<SportFigures> = totals

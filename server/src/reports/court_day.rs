@@ -63,7 +63,7 @@ impl Availability {
         }
         for group in groups {
             if let Some(court_day) = court_days.get_mut(&(group.business_date, group.court_id)) {
-                court_day.booked |= group.get_booked_half_hours();
+                court_day.booked |= group.booked;
             }
         }
         court_days

@@ -99,16 +99,11 @@ pub struct BookingGroup {
     pub revenue_cents: i64,
     /// The part of `revenue_cents` from bookings that end after the cutoff.
     pub revenue_after_cutoff_cents: i64,
-    same_day_mask: i64,
-    next_day_mask: i64,
+    pub booked: HalfHourSet,
 }
 
-impl BookingGroup {
-    pub fn get_booked_half_hours(&self) -> HalfHourSet {
-        HalfHourSet::from_day_masks(self.same_day_mask, self.next_day_mask)
-    }
-}
-
+/// The outer query packs each court's dates into arrays: a year has about 9,000 groups, and
+/// decoding one row for each would be most of the server's own work on a report.
 pub async fn list_booking_groups(
     pool: &PgPool,
     scope: ReportScope,
@@ -116,32 +111,35 @@ pub async fn list_booking_groups(
     cutoff: BusinessTime,
     grouping: Grouping,
 ) -> sqlx::Result<Vec<BookingGroup>> {
-    sqlx::query_as!(
-        BookingGroup,
-        r#"SELECT
-            business_date,
-            court_id,
-            CASE WHEN $7 THEN sport END AS sport,
-            CASE WHEN $8 THEN start_minute / 60 END AS start_hour,
-            coalesce(sum(get_revenue_cents(status, price_cents, paid_cents)), 0)
-                AS "revenue_cents!",
-            coalesce(
+    let rows = sqlx::query!(
+        r#"WITH booking_groups AS (
+            SELECT
+                business_date,
+                court_id,
+                CASE WHEN $7 THEN sport END AS sport,
+                CASE WHEN $8 THEN start_minute / 60 END AS start_hour,
+                sum(get_revenue_cents(status, price_cents, paid_cents)) AS revenue,
                 sum(get_revenue_cents(status, price_cents, paid_cents))
-                    FILTER (WHERE (business_date, end_minute) > ($5::date, $6::integer)),
-                0
-            ) AS "revenue_after_cutoff_cents!",
-            bit_or(get_half_hour_mask(least(start_minute, 1440), least(end_minute, 1440)))
-                AS "same_day_mask!",
-            coalesce(
+                    FILTER (WHERE (business_date, end_minute) > ($5::date, $6::integer))
+                    AS revenue_after_cutoff,
+                bit_or(get_half_hour_mask(least(start_minute, 1440), least(end_minute, 1440)))
+                    AS same_day_mask,
                 bit_or(get_half_hour_mask(greatest(start_minute - 1440, 0), end_minute - 1440))
-                    FILTER (WHERE end_minute > 1440),
-                0
-            ) AS "next_day_mask!"
-        FROM bookings
-        WHERE facility_id = $1 AND ($2::uuid IS NULL OR court_id = $2)
-            AND business_date BETWEEN $3 AND $4
-            AND status IN ('completed', 'confirmed', 'no_show')
-        GROUP BY 1, 2, 3, 4"#,
+                    FILTER (WHERE end_minute > 1440) AS next_day_mask
+            FROM bookings
+            WHERE facility_id = $1 AND ($2::uuid IS NULL OR court_id = $2)
+                AND business_date BETWEEN $3 AND $4
+                AND status IN ('completed', 'confirmed', 'no_show')
+            GROUP BY 1, 2, 3, 4
+        )
+        SELECT court_id, sport, start_hour,
+            array_agg(business_date) AS "dates!",
+            array_agg(coalesce(revenue, 0)) AS "revenues!",
+            array_agg(coalesce(revenue_after_cutoff, 0)) AS "revenues_after_cutoff!",
+            array_agg(same_day_mask) AS "same_day_masks!",
+            array_agg(coalesce(next_day_mask, 0)) AS "next_day_masks!"
+        FROM booking_groups
+        GROUP BY court_id, sport, start_hour"#,
         scope.facility_id,
         scope.court_id,
         period.from,
@@ -152,7 +150,22 @@ pub async fn list_booking_groups(
         grouping == Grouping::BySportAndHour,
     )
     .fetch_all(&mut *begin_with_custom_plans(pool).await?)
-    .await
+    .await?;
+    let groups = rows.iter().flat_map(|row| {
+        (0..row.dates.len()).map(|index| BookingGroup {
+            business_date: row.dates[index],
+            court_id: row.court_id,
+            sport: row.sport.clone(),
+            start_hour: row.start_hour,
+            revenue_cents: row.revenues[index],
+            revenue_after_cutoff_cents: row.revenues_after_cutoff[index],
+            booked: HalfHourSet::from_day_masks(
+                row.same_day_masks[index],
+                row.next_day_masks[index],
+            ),
+        })
+    });
+    Ok(groups.collect())
 }
 
 pub async fn count_booking_outcomes(
