@@ -1,5 +1,5 @@
 use chrono::NaiveDate;
-use sqlx::{PgConnection, PgPool, PgTransaction};
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::model::{
@@ -9,6 +9,7 @@ use crate::blocks::model::Block;
 use crate::bookings::model::Booking;
 use crate::courts::repository::load_courts;
 use crate::customers::model::Customer;
+use crate::database::begin_snapshot;
 use crate::error::{ApiError, ApiResult, ErrorCode, FieldErrorCode};
 use crate::facility::model::Facility;
 use crate::facility::opening_hours::to_instant;
@@ -36,12 +37,6 @@ pub async fn count_daily_bookings(
     .map(|row| (row.business_date, row.booking_count))
     .fetch_all(pool)
     .await
-}
-
-/// All of an export's queries read one snapshot, so that its lists agree with one another.
-async fn begin_snapshot(pool: &PgPool) -> sqlx::Result<PgTransaction<'static>> {
-    pool.begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
-        .await
 }
 
 pub async fn load_facility_export(
