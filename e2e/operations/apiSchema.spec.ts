@@ -1,8 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 
+import type { ApiUser } from '../support/apiUser';
 import { expect, test } from '../support/fixtures';
+import { buildSchemathesisConfig } from './schemathesisConfig';
 
 const CHECKS = [
   'not_a_server_error',
@@ -10,30 +13,46 @@ const CHECKS = [
   'content_type_conformance',
   'response_schema_conformance',
 ];
-// The event stream never ends, and a deletion request would lock the owner out of every other route.
-const EXCLUDED_PATHS = ['/events', '/me/deletion'];
 
-test.use({ hasDemoData: true });
-
-test('generated requests get no server error and no response outside the OpenAPI schema', async ({
-  server,
-  owner,
-}, { outputDir }) => {
-  await mkdir(outputDir, { recursive: true });
+/** Returns the exit code. Schemathesis reads its configuration from `outputDirectory`. */
+async function runSchemathesis(
+  serverUrl: string,
+  owner: ApiUser,
+  outputDirectory: string,
+  phase: string,
+): Promise<number> {
+  await mkdir(outputDirectory, { recursive: true });
+  const config = await buildSchemathesisConfig(owner);
+  await writeFile(path.join(outputDirectory, 'schemathesis.toml'), config);
   const schemathesis = spawn(
     'schemathesis',
     [
-      ...['run', `${server.url}/openapi.json`],
+      ...['run', `${serverUrl}/openapi.json`],
       ...['--header', `Authorization: Bearer ${owner.accessToken}`],
       ...['--checks', CHECKS.join(',')],
-      ...EXCLUDED_PATHS.flatMap((excludedPath) => ['--exclude-path', excludedPath]),
       ...['--max-examples', '25', '--seed', '1', '--generation-database', 'none'],
       ...['--suppress-health-check', 'all', '--warnings', 'off'],
+      ...['--phases', phase],
+      // The event stream never ends.
+      ...['--exclude-path', '/events'],
     ],
-    { cwd: outputDir, stdio: 'inherit' },
+    // Playwright sets FORCE_COLOR, which would fill the log with frames of the progress bar.
+    { cwd: outputDirectory, env: { ...process.env, FORCE_COLOR: undefined }, stdio: 'inherit' },
   );
-
   const [exitCode] = await once(schemathesis, 'exit');
+  return exitCode;
+}
 
-  expect(exitCode).toBe(0);
-});
+test.use({ hasDemoData: true });
+
+// Each phase has its own server, so that one does not delete the rows that the next refers to.
+for (const phase of ['coverage', 'fuzzing', 'stateful']) {
+  test(`${phase} requests get no server error and no response outside the OpenAPI schema`, async ({
+    server,
+    owner,
+  }, { outputDir }) => {
+    const exitCode = await runSchemathesis(server.url, owner, outputDir, phase);
+
+    expect(exitCode).toBe(0);
+  });
+}
