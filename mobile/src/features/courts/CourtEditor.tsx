@@ -45,8 +45,9 @@ export function CourtEditor({
   const goBack = useGoBack();
   const otherCourts = useCourts().filter(({ id }) => id !== courtId);
   const form = useForm({
-    // The sports rule spans two fields, so it is skipped after a name error unless the pipe continues.
-    resolver: valibotResolver(createCourtSchema(otherCourts), { abortPipeEarly: false }),
+    resolver: valibotResolver(createCourtSchema(otherCourts)),
+    // The default mode skips the sports rule, which spans two fields, after an error in the name.
+    criteriaMode: 'all',
     defaultValues: {
       name: court?.name ?? '',
       sports: court?.sports ?? [],
