@@ -28,6 +28,8 @@ export const cipher: Cipher = {
     // On Android, fromCombined throws when given a base64 string.
     const sealedData = AESSealedData.fromCombined(decodeBase64(ciphertext));
     const bytes = await aesDecryptAsync(sealedData, await AESEncryptionKey.import(key, 'base64'));
-    return new TextDecoder().decode(bytes);
+    // Android 9 and earlier return the plaintext followed by `tagSize` zero bytes.
+    const plaintextSize = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+    return new TextDecoder().decode(bytes.subarray(0, plaintextSize));
   },
 };
