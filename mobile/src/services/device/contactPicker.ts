@@ -1,23 +1,30 @@
-import { Contact, ContactField, requestPermissionsAsync } from 'expo-contacts';
+// `Contact.presentPicker` returns only an id, which iOS cannot read when the user has limited the
+// app's access to other contacts. The legacy picker returns the fields, with no permission on iOS.
+import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
+import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { ContactPicker } from '../types';
 
-const FIELDS = [ContactField.FULL_NAME, ContactField.PHONES, ContactField.EMAILS] as const;
-
 export const contactPicker: ContactPicker = {
   async pickContact() {
-    // The picker returns only an id; reading its fields needs the permission.
-    const permission = await requestPermissionsAsync();
-    if (!permission.granted) throw new Error('The contacts permission is denied');
+    if (Platform.OS === 'android') {
+      const permission = await requestPermissionsAsync();
+      if (!permission.granted) throw new Error('The contacts permission is denied');
+    }
 
-    const contact = await Contact.presentPicker();
+    const contact = await presentContactPickerAsync();
     if (!contact) return null;
 
-    const { fullName, phones, emails } = await contact.getDetails(FIELDS);
+    // On iOS the picker copies the contact's photo into the app's cache directory.
+    for (const photo of [contact.image, contact.rawImage]) {
+      if (photo?.uri?.startsWith('file:')) new File(photo.uri).delete();
+    }
+
     return {
-      name: fullName ?? '',
-      phones: phones.flatMap((phone) => phone.number ?? []),
-      email: emails[0]?.address ?? null,
+      name: contact.name ?? '',
+      phones: contact.phoneNumbers?.flatMap((phone) => phone.number ?? []) ?? [],
+      email: contact.emails?.[0]?.email ?? null,
     };
   },
 };
