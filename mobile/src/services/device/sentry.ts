@@ -9,6 +9,8 @@ export function createSentryReporter(dsn: string | undefined): CrashReporter {
     dsn,
     enabled: Boolean(dsn),
     sendDefaultPii: false,
+    // Sessions would report every launch, with an installation id, even when nothing fails.
+    enableAutoSessionTracking: false,
     // Breadcrumbs hold URLs, console output and the labels of touched elements, and native crash
     // reports attach them without passing through `beforeSend`.
     maxBreadcrumbs: 0,
