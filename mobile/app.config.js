@@ -44,6 +44,8 @@ module.exports = {
       foregroundImage: getAssetPath('adaptive-icon.png'),
       backgroundColor: BRAND_COLOR,
     },
+    // Without it, Android 12 and later may delay a local reminder by up to an hour.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Declared by the project template or by a library, and unused here.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -55,7 +57,7 @@ module.exports = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-contacts',
