@@ -36,6 +36,7 @@ export function Text({
         align && { textAlign: align },
         tabular && styles.tabular,
         style,
+        props.adjustsFontSizeToFit && styles.fitted,
       ]}
     />
   );
@@ -44,4 +45,7 @@ export function Text({
 const styles = StyleSheet.create({
   base: { color: colors.text, flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
+  // iOS shrinks the font but not a fixed line height, so a frame that is rounded down by a fraction
+  // of a point never fits and the text falls to 4 points.
+  fitted: { lineHeight: undefined },
 });

@@ -6,6 +6,7 @@ import { radii, spacing, tones, type Tone } from '@/constants/theme';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   success: 'checkmark-circle',
@@ -34,10 +35,11 @@ export function Banner({
   action,
   variant = 'card',
 }: BannerProps): ReactElement {
+  useAnnouncement(tone === 'danger' ? message : undefined);
+
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      aria-live={tone === 'danger' ? 'polite' : undefined}
       style={[styles.banner, styles[variant], { backgroundColor: tones[tone].fill }]}
     >
       <Icon name={icon} size={18} tone={tone} />

@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { createRequiredContext } from '@/utils/createRequiredContext';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
@@ -37,12 +38,15 @@ export function useToastClearance(height: number): void {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [toast, setToast] = useState<(ToastOptions & { id: number }) | null>(null);
   const [clearance, setClearance] = useState(0);
+  const showToast = useCallback<ShowToast>(
+    (options) => setToast((previous) => ({ ...options, id: (previous?.id ?? 0) + 1 })),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const needsAttention = toast.action !== undefined || toast.tone === 'error';
     const timer = setTimeout(
       () => setToast(null),
@@ -52,9 +56,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   }, [toast]);
 
   return (
-    <ShowToastContext value={setToast}>
+    <ShowToastContext value={showToast}>
       <ClearanceContext value={setClearance}>{children}</ClearanceContext>
-      {toast && <Toast {...toast} clearance={clearance} onDismiss={() => setToast(null)} />}
+      {toast && (
+        <Toast key={toast.id} {...toast} clearance={clearance} onDismiss={() => setToast(null)} />
+      )}
     </ShowToastContext>
   );
 }
@@ -73,6 +79,7 @@ function Toast({
 }: ToastProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isError = tone === 'error';
+  useAnnouncement(message);
 
   const content = (
     <KeyboardStickyView
@@ -80,7 +87,6 @@ function Toast({
       style={[styles.container, { bottom: insets.bottom + clearance + spacing.md }]}
     >
       <Animated.View
-        key={message}
         entering={FadeInDown.duration(durations.transition)}
         role={isError ? 'alert' : 'status'}
         pointerEvents={action ? 'auto' : 'none'}
@@ -110,7 +116,7 @@ function Toast({
     </KeyboardStickyView>
   );
 
-  // On iOS a modal route covers the root view.
+  // On iOS the overlay mounted last is on top, which keeps the toast above an open sheet.
   if (Platform.OS !== 'ios') return content;
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>

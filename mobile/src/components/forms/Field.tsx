@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '@/constants/theme';
 
 import { Text } from '../content/Text';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Column } from '../layout/Flex';
 
 export interface FieldProps {
@@ -26,8 +27,9 @@ export function Field({
   children,
   messagePosition = 'bottom',
 }: FieldLayoutProps): ReactElement {
+  useAnnouncement(error);
   const message = error ? (
-    <Text variant="secondary" color="danger" weight="medium" role="alert" aria-live="polite">
+    <Text variant="secondary" color="danger" weight="medium" role="alert">
       {error}
     </Text>
   ) : (

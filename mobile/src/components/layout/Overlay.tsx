@@ -10,7 +10,7 @@ interface OverlayProps {
   onRequestClose: () => void;
 }
 
-/** Renders `children` above every screen, modal routes included, and dismisses the keyboard. */
+/** Renders `children` above every screen and dismisses the keyboard. */
 export function Overlay({
   children,
   'aria-label': ariaLabel,
@@ -25,7 +25,7 @@ export function Overlay({
   );
 
   // An iOS view controller presents one modal at a time, so a Modal would fail to open over a
-  // modal route or while another sheet is closing.
+  // sheet or while another one is closing.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
   return (
     <Modal

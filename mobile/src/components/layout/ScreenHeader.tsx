@@ -8,11 +8,12 @@ import { colors, COMPACT_MAX_FONT_SCALE, spacing } from '@/constants/theme';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { useGoBack } from './useGoBack';
+import { useHardwareBack } from './useHardwareBack';
 
 export interface ScreenHeaderProps {
   title: string;
   navigation?: 'back' | 'close' | 'none';
-  /** Replaces the default action of the back or close button. */
+  /** Replaces the default action of the back or close button, and of Android's back button. */
   onNavigateBack?: () => void;
   actions?: ReactNode;
   headerBorder?: boolean;
@@ -28,6 +29,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
+  useHardwareBack(onNavigateBack);
 
   return (
     <View style={[styles.header, headerBorder && styles.border, { paddingTop: insets.top }]}>

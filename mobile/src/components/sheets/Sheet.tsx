@@ -1,12 +1,17 @@
 import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheetTimingConfigs,
-  type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, durations, radii, spacing } from '@/constants/theme';
@@ -17,6 +22,8 @@ import { Row } from '../layout/Flex';
 import { Overlay } from '../layout/Overlay';
 
 const MAX_HEIGHT_RATIO = 0.88;
+/** Only a vertical drag moves the sheet. On Android it would otherwise cancel a sideways scroll. */
+const DRAG_ACTIVATION_OFFSETS: [number, number] = [-8, 8];
 
 export interface SheetControlProps {
   isOpen: boolean;
@@ -31,7 +38,8 @@ interface SheetProps extends SheetControlProps {
 
 /** A bottom sheet as tall as its content. It is mounted only while open or closing. */
 export function Sheet(props: SheetProps): ReactElement | null {
-  const { isOpen } = props;
+  // The overlay is above every screen, so it would cover one that a tapped notification opens.
+  const isOpen = useIsFocused() && props.isOpen;
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
 
@@ -42,7 +50,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
     return () => clearTimeout(timer);
   }, [isOpen, isMounted]);
 
-  return isMounted ? <MountedSheet {...props} /> : null;
+  return isMounted ? <MountedSheet {...props} isOpen={isOpen} /> : null;
 }
 
 function MountedSheet({ isOpen, onClose, title, children, footer }: SheetProps): ReactElement {
@@ -50,6 +58,7 @@ function MountedSheet({ isOpen, onClose, title, children, footer }: SheetProps):
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(-1);
   const animationConfigs = useBottomSheetTimingConfigs({ duration: durations.transition });
 
   useEffect(() => {
@@ -60,8 +69,11 @@ function MountedSheet({ isOpen, onClose, title, children, footer }: SheetProps):
   return (
     <Overlay aria-label={title} onRequestClose={onClose}>
       <View aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>
+        <Backdrop animatedIndex={animatedIndex} onPress={onClose} />
         <BottomSheet
           ref={sheetRef}
+          animatedIndex={animatedIndex}
+          activeOffsetY={DRAG_ACTIVATION_OFFSETS}
           enablePanDownToClose
           onClose={isOpen ? onClose : undefined}
           animationConfigs={animationConfigs}
@@ -72,7 +84,6 @@ function MountedSheet({ isOpen, onClose, title, children, footer }: SheetProps):
           accessibilityLabel={null}
           handleComponent={Handle}
           backgroundComponent={Background}
-          backdropComponent={(backdropProps) => <Backdrop {...backdropProps} onPress={onClose} />}
         >
           <BottomSheetScrollView
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
@@ -109,10 +120,13 @@ function Background(): ReactElement {
   return <View style={[StyleSheet.absoluteFill, styles.background]} />;
 }
 
-function Backdrop({
-  animatedIndex,
-  onPress,
-}: BottomSheetBackdropProps & { onPress: () => void }): ReactElement {
+interface BackdropProps {
+  /** From -1 (closed) to 0 (open). */
+  animatedIndex: SharedValue<number>;
+  onPress: () => void;
+}
+
+function Backdrop({ animatedIndex, onPress }: BackdropProps): ReactElement {
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1]),
   }));
