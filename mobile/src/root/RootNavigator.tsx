@@ -13,7 +13,9 @@ import { getHomePath, ROUTE_GROUPS } from './routes';
 import { UnavailableScreen } from './UnavailableScreen';
 
 const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.page } };
-const MODAL_OPTIONS = { presentation: 'fullScreenModal' } as const;
+// Not a native `presentation`: iOS would show any screen opened above it, such as a notification's
+// booking, as a page sheet with the wrong safe area.
+const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
 export function RootNavigator(): ReactElement {
   const stage = getAccessStage(useSession(), useOptionalFacilityConfig() !== undefined);
