@@ -17,7 +17,7 @@ export { EmptyState, ErrorState, RouteErrorView } from './feedback/EmptyState';
 export { FeedbackProvider } from './feedback/FeedbackProvider';
 export { ListSkeleton, Skeleton } from './feedback/Skeleton';
 export { useToast } from './feedback/Toast';
-export { useDiscardGuard } from './feedback/useDiscardGuard';
+export { useConfirmDiscard, useDiscardGuard } from './feedback/useDiscardGuard';
 export { Field, inputBoxStyles } from './forms/Field';
 export { FormEmailField, FormMoneyField, FormPhoneField, FormTextField } from './forms/FormFields';
 export { DateField, OptionField, TimeField } from './forms/SelectFields';

@@ -26,6 +26,7 @@ const palette = {
   blue900: '#1c398e',
   red50: '#fef2f2',
   red100: '#ffe2e2',
+  red400: '#ff6467',
   red600: '#d4183d',
   red800: '#9f0712',
 } as const;
@@ -54,6 +55,7 @@ export const colors = {
   textInverseMuted: '#f0fdf4',
 
   danger: palette.red600,
+  dangerBright: palette.red400,
   dangerTint: palette.red50,
   warningTint: palette.amber100,
 } as const;

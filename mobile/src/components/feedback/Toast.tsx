@@ -94,7 +94,7 @@ function Toast({
       >
         <Icon
           name={isError ? 'alert-circle' : 'checkmark-circle'}
-          color={isError ? 'warningTint' : 'ball'}
+          color={isError ? 'dangerBright' : 'ball'}
         />
         <Text weight="medium" color="textInverse" style={styles.message}>
           {message}

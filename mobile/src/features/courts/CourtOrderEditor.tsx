@@ -11,6 +11,7 @@ import {
   Row,
   Screen,
   Text,
+  useConfirmDiscard,
   useDiscardGuard,
   useToast,
 } from '@/components';
@@ -27,7 +28,9 @@ export function CourtOrderEditor({ courts, onClose }: CourtOrderEditorProps): Re
   const api = useApi();
   const showToast = useToast();
   const [orderedCourts, setOrderedCourts] = useState(courts);
-  useDiscardGuard(orderedCourts.some((court, index) => court.id !== courts[index]?.id));
+  const isReordered = orderedCourts.some((court, index) => court.id !== courts[index]?.id);
+  useDiscardGuard(isReordered);
+  const confirmDiscard = useConfirmDiscard();
   const reorder = useWrite({
     mutationFn: (courtIds: string[]) => api.put('/courts/order', { body: { courtIds } }),
   });
@@ -39,6 +42,10 @@ export function CourtOrderEditor({ courts, onClose }: CourtOrderEditorProps): Re
       court,
       ...otherCourts.slice(targetIndex),
     ]);
+  }
+
+  async function closeEditor(): Promise<void> {
+    if (!isReordered || (await confirmDiscard())) onClose();
   }
 
   async function saveOrder(): Promise<void> {
@@ -55,7 +62,7 @@ export function CourtOrderEditor({ courts, onClose }: CourtOrderEditorProps): Re
     <Screen
       title={t('order.title')}
       navigation="close"
-      onNavigateBack={onClose}
+      onNavigateBack={closeEditor}
       banner={<ConnectionBanner />}
       footer={<Button label={t('order.save')} loading={reorder.isPending} onPress={saveOrder} />}
     >
