@@ -7,7 +7,7 @@ use uuid::Uuid;
 
 use crate::blocks::model::Block;
 use crate::bookings::model::Booking;
-use crate::error::ApiResult;
+use crate::error::{ApiResult, ErrorCode};
 use crate::facility::opening_hours::{BusinessCalendar, OpeningHours, to_instant};
 use crate::facility::repository::parse_timezone;
 
@@ -32,47 +32,58 @@ pub async fn load_schedule(
     // bounds need the facility's calendar, which arrives with the rows.
     let earliest_start = from.and_time(NaiveTime::MIN).and_utc();
     let latest_end = (to + Days::new(3)).and_time(NaiveTime::MIN).and_utc();
-    let row = sqlx::query!(
-        r#"SELECT revision, timezone,
+    // Each booking is a row of its own, because PostgreSQL sends an array of them four times more
+    // slowly. The subqueries hide the dates from the planner, which would plan every call anew.
+    let rows = sqlx::query!(
+        r#"SELECT NULL::bookings AS "booking: Booking", revision, timezone,
                (SELECT weekly_hours FROM current_opening_hours WHERE facility_id = $1)
-                   AS "weekly_hours!: Json<Vec<OpeningHours>>",
-               ARRAY(
-                   SELECT bookings FROM bookings
-                   WHERE facility_id = $1 AND business_date BETWEEN $2 AND $3
-               ) AS "bookings!: Vec<Booking>",
+                   AS "weekly_hours: Json<Vec<OpeningHours>>",
                ARRAY(
                    SELECT blocks FROM blocks
-                   WHERE facility_id = $1 AND tstzrange(starts_at, ends_at) && tstzrange($4, $5)
-               ) AS "blocks!: Vec<Block>"
-           FROM facilities WHERE id = $1"#,
+                   WHERE facility_id = $1
+                       AND tstzrange(starts_at, ends_at) && (SELECT tstzrange($4, $5))
+               ) AS "blocks: Vec<Block>"
+           FROM facilities WHERE id = $1
+           UNION ALL
+           SELECT bookings, NULL, NULL, NULL, NULL FROM bookings
+           WHERE facility_id = $1 AND business_date BETWEEN (SELECT $2::date) AND (SELECT $3::date)"#,
         facility_id,
         from,
         to,
         earliest_start,
         latest_end,
     )
-    .fetch_one(pool)
+    .fetch_all(pool)
     .await?;
 
+    let mut bookings = Vec::with_capacity(rows.len());
+    let mut facility_columns = None;
+    for row in rows {
+        match row.booking {
+            Some(booking) => bookings.push(booking),
+            None => {
+                facility_columns = Some((row.revision, row.timezone, row.weekly_hours, row.blocks))
+            }
+        }
+    }
+    let Some((Some(revision), Some(timezone), Some(Json(weekly_hours)), Some(mut blocks))) =
+        facility_columns
+    else {
+        return Err(ErrorCode::NotFound.into());
+    };
+
     let calendar = BusinessCalendar {
-        timezone: parse_timezone(&row.timezone)?,
-        weekly_hours: row.weekly_hours.0,
+        timezone: parse_timezone(&timezone)?,
+        weekly_hours,
     };
     let starts_at = to_instant(calendar.timezone, from, 0);
     let ends_at = calendar.get_end_of_business_date(to);
-    let mut schedule = Schedule {
-        revision: row.revision,
-        bookings: row.bookings,
-        blocks: row.blocks,
-    };
-    schedule
-        .blocks
-        .retain(|block| block.starts_at < ends_at && block.ends_at > starts_at);
-    schedule
-        .blocks
-        .sort_unstable_by_key(|block| (block.starts_at, block.id));
-    schedule
-        .bookings
-        .sort_unstable_by_key(|booking| (booking.starts_at, booking.id));
-    Ok(schedule)
+    blocks.retain(|block| block.starts_at < ends_at && block.ends_at > starts_at);
+    blocks.sort_unstable_by_key(|block| (block.starts_at, block.id));
+    bookings.sort_unstable_by_key(|booking| (booking.starts_at, booking.id));
+    Ok(Schedule {
+        revision,
+        bookings,
+        blocks,
+    })
 }
