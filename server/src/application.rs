@@ -20,29 +20,42 @@ use crate::{
 
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 15;
 
+const FEATURE_ROUTES: &[fn(&mut ServiceConfig)] = &[
+    sync::configure,
+    schedule::configure,
+    bookings::configure,
+    payments::configure,
+    blocks::configure,
+    customers::configure,
+    events::configure,
+    auth::configure,
+    account::configure,
+    notifications::configure,
+    facility::configure,
+    courts::configure,
+    prices::configure,
+    series::configure,
+    closures::configure,
+    reports::configure,
+    export::configure,
+    staff::configure,
+    public_pages::configure,
+    health::configure,
+    openapi::configure,
+];
+
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .configure(sync::configure)
-        .configure(schedule::configure)
-        .configure(bookings::configure)
-        .configure(payments::configure)
-        .configure(blocks::configure)
-        .configure(customers::configure)
-        .configure(events::configure)
-        .configure(auth::configure)
-        .configure(account::configure)
-        .configure(notifications::configure)
-        .configure(facility::configure)
-        .configure(courts::configure)
-        .configure(prices::configure)
-        .configure(series::configure)
-        .configure(closures::configure)
-        .configure(reports::configure)
-        .configure(export::configure)
-        .configure(staff::configure)
-        .configure(public_pages::configure)
-        .configure(health::configure)
-        .configure(openapi::configure);
+    for configure in FEATURE_ROUTES {
+        configure(config);
+    }
+}
+
+/// utoipa's `ServiceConfig` collects OpenAPI schemas that a worker never reads. Dropping them after
+/// each feature keeps them from growing every worker's heap by megabytes.
+fn register_routes(config: &mut web::ServiceConfig) {
+    for configure in FEATURE_ROUTES {
+        configure(&mut ServiceConfig::new(config));
+    }
 }
 
 pub fn build_app(
@@ -62,7 +75,7 @@ pub fn build_app(
         .app_data(
             PathConfig::default().error_handler(|_, _| ApiError::from(ErrorCode::NotFound).into()),
         )
-        .configure(|config| configure_routes(&mut ServiceConfig::new(config)))
+        .configure(register_routes)
         .default_service(web::to(async || {
             HttpResponse::from_error(ApiError::from(ErrorCode::NotFound))
         }))

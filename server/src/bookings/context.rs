@@ -10,7 +10,7 @@ use crate::courts::model::Court;
 use crate::error::{ApiResult, ErrorCode};
 use crate::facility::opening_hours::{BusinessCalendar, OpeningHours};
 use crate::facility::repository::parse_timezone;
-use crate::prices::intervals::WeeklyPrices;
+use crate::prices::intervals::PriceTable;
 use crate::prices::model::PriceRule;
 use crate::transaction::FacilityTransaction;
 
@@ -95,10 +95,8 @@ impl BookingContext {
 
     /// The price from the rules, or `None` when a minute of `slot` has no rule.
     pub fn calculate_price(&self, slot: &BookingSlot) -> Option<i64> {
-        WeeklyPrices::resolve(&self.price_rules, slot.court_id, &slot.sport).calculate_price(
-            self.grid.calendar.timezone,
-            slot.starts_at,
-            slot.ends_at,
-        )
+        PriceTable::new(&self.price_rules)
+            .resolve(slot.court_id, &slot.sport)
+            .calculate_price(self.grid.calendar.timezone, slot.starts_at, slot.ends_at)
     }
 }

@@ -6,7 +6,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::intervals::WeeklyPrices;
+use super::intervals::{PriceTable, WeeklyPrices};
 use super::model::PriceRule;
 use crate::courts::model::Court;
 use crate::facility::opening_hours::OpeningHours;
@@ -34,14 +34,13 @@ pub fn find_price_gaps(
     courts: &[Court],
     weekly_hours: &[OpeningHours],
 ) -> Vec<PriceGap> {
+    let price_table = PriceTable::new(rules);
     let mut gaps: Vec<PriceGap> = Vec::new();
     for court in courts.iter().filter(|court| court.active) {
         let periods_by_sport: Vec<UnpricedPeriods> = court
             .sports
             .iter()
-            .map(|sport| {
-                find_unpriced_periods(&WeeklyPrices::resolve(rules, court.id, sport), weekly_hours)
-            })
+            .map(|sport| find_unpriced_periods(&price_table.resolve(court.id, sport), weekly_hours))
             .collect();
 
         for (sport, periods) in court.sports.iter().zip(&periods_by_sport) {

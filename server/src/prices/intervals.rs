@@ -1,5 +1,7 @@
 //! Resolves price rules into intervals of the week, and sums those intervals into a price.
 
+use std::collections::HashMap;
+
 use chrono::{DateTime, Datelike, Timelike, Utc};
 use chrono_tz::Tz;
 use serde::{Deserialize, Serialize};
@@ -21,23 +23,23 @@ pub struct PriceInterval {
     pub price_per_hour_cents: i64,
 }
 
-/// The hourly price of one court and sport for each half hour of the week.
-#[derive(Clone, Debug)]
-pub struct WeeklyPrices(Vec<Option<i64>>);
+const STEPS_PER_WEEK: usize = (MINUTES_PER_WEEK / TIME_STEP_MINUTES) as usize;
 
-impl WeeklyPrices {
-    /// `rules` must be in creation order, which breaks ties between equally specific rules.
-    pub fn resolve(rules: &[PriceRule], court_id: Uuid, sport: &str) -> Self {
-        let mut matching_rules: Vec<&PriceRule> = rules
-            .iter()
-            .filter(|rule| rule.court_id.is_none_or(|id| id == court_id))
-            .filter(|rule| rule.sport.as_deref().is_none_or(|name| name == sport))
-            .collect();
-        // The sort is stable and ascending, so the winning rule is the last to write each price.
-        matching_rules.sort_by_key(|rule| (rule.court_id.is_some(), rule.sport.is_some()));
+/// The court and the sport that a rule names. `None` stands for all of them.
+type RuleScope<'a> = (Option<Uuid>, Option<&'a str>);
 
-        let mut prices = vec![None; (MINUTES_PER_WEEK / TIME_STEP_MINUTES) as usize];
-        for rule in matching_rules {
+/// A facility's rules, reduced to one week of prices for each scope.
+#[derive(Debug)]
+pub struct PriceTable<'a>(HashMap<RuleScope<'a>, WeeklyPrices>);
+
+impl<'a> PriceTable<'a> {
+    /// `rules` must be in creation order: within a scope, a later rule overwrites an earlier one.
+    pub fn new(rules: &'a [PriceRule]) -> Self {
+        let mut prices_by_scope = HashMap::new();
+        for rule in rules {
+            let WeeklyPrices(prices) = prices_by_scope
+                .entry((rule.court_id, rule.sport.as_deref()))
+                .or_insert_with(|| WeeklyPrices(vec![None; STEPS_PER_WEEK]));
             for weekday in &rule.weekdays {
                 for minute in rule
                     .start
@@ -49,9 +51,31 @@ impl WeeklyPrices {
                 }
             }
         }
-        Self(prices)
+        Self(prices_by_scope)
     }
 
+    /// Takes each half hour's price from the most specific scope that has one.
+    pub fn resolve(&self, court_id: Uuid, sport: &str) -> WeeklyPrices {
+        let scopes = [
+            (Some(court_id), Some(sport)),
+            (Some(court_id), None),
+            (None, Some(sport)),
+            (None, None),
+        ];
+        let scope_prices: Vec<_> = scopes
+            .iter()
+            .filter_map(|scope| self.0.get(scope))
+            .collect();
+        let find_price = |step| scope_prices.iter().find_map(|prices| prices.0[step]);
+        WeeklyPrices((0..STEPS_PER_WEEK).map(find_price).collect())
+    }
+}
+
+/// The hourly price for each half hour of the week.
+#[derive(Clone, Debug)]
+pub struct WeeklyPrices(Vec<Option<i64>>);
+
+impl WeeklyPrices {
     /// `minute_of_week` may run into the next week.
     pub fn get_price_per_hour(&self, minute_of_week: i32) -> Option<i64> {
         self.0[get_step_index(minute_of_week)]
@@ -167,7 +191,7 @@ mod tests {
 
         for case in cases {
             let rules: Vec<_> = case.rules.into_iter().map(build_rule).collect();
-            let prices = WeeklyPrices::resolve(&rules, court_id, &sport);
+            let prices = PriceTable::new(&rules).resolve(court_id, &sport);
 
             let price_cents = prices.calculate_price(timezone, case.starts_at, case.ends_at);
             assert_eq!(price_cents, case.price_cents, "{}", case.name);
@@ -252,7 +276,7 @@ mod tests {
                 .sum::<Option<i64>>()
                 .map(|sum| (sum as f64 / 60.0).round() as i64);
 
-            let price_cents = WeeklyPrices::resolve(&rules, COURT_ID, SPORT)
+            let price_cents = PriceTable::new(&rules).resolve(COURT_ID, SPORT)
                 .calculate_price(Tz::America__Sao_Paulo, starts_at, ends_at);
 
             prop_assert_eq!(price_cents, expected);

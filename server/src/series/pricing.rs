@@ -13,7 +13,7 @@ use crate::bookings::pricing::{PriceRequest, choose_price};
 use crate::bookings::writes::save_booking_edits;
 use crate::error::ApiResult;
 use crate::facility::repository::load_locked_facility;
-use crate::prices::intervals::WeeklyPrices;
+use crate::prices::intervals::PriceTable;
 use crate::prices::model::PriceRule;
 use crate::prices::repository::load_price_rules;
 use crate::transaction::FacilityTransaction;
@@ -49,7 +49,7 @@ impl EquivalentSlots {
     }
 
     fn calculate_price(&self, slot: &BookingSlot) -> Option<i64> {
-        let prices = WeeklyPrices::resolve(&self.rules, slot.court_id, &slot.sport);
+        let prices = PriceTable::new(&self.rules).resolve(slot.court_id, &slot.sport);
         prices.calculate_price(self.timezone, slot.starts_at, slot.ends_at)
     }
 }

@@ -13,7 +13,7 @@ use crate::database::begin_snapshot;
 use crate::error::ApiResult;
 use crate::facility::repository::load_facility;
 use crate::notifications::Notification;
-use crate::prices::intervals::WeeklyPrices;
+use crate::prices::intervals::PriceTable;
 use crate::prices::repository::load_price_rules;
 
 const SNAPSHOT_NOTIFICATION_COUNT: i64 = 200;
@@ -147,10 +147,11 @@ async fn load_facility_config(
     .fetch_all(connection)
     .await?;
 
+    let price_table = PriceTable::new(&rules);
     let mut price_intervals = Vec::new();
     for court in courts.iter().filter(|court| court.deleted_at.is_none()) {
         for sport in &court.sports {
-            let prices = WeeklyPrices::resolve(&rules, court.id, sport);
+            let prices = price_table.resolve(court.id, sport);
             price_intervals.extend(prices.to_intervals(court.id, sport));
         }
     }
