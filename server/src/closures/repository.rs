@@ -5,6 +5,7 @@ use sqlx::PgExecutor;
 use uuid::Uuid;
 
 use super::model::{CancelledBooking, ClosureScope, CourtClosure};
+use crate::blocks::model::Block;
 use crate::bookings::model::Booking;
 use crate::error::{ApiResult, ErrorCode};
 use crate::transaction::FacilityTransaction;
@@ -166,15 +167,18 @@ pub async fn load_allocations(
     .await?)
 }
 
-/// Lists the ids of the blocks that the closure holds now.
-pub async fn load_block_ids(
+/// Lists the closure's blocks that end after `instant`.
+pub async fn load_blocks_ending_after(
     transaction: &mut FacilityTransaction,
     closure_id: Uuid,
-) -> ApiResult<Vec<Uuid>> {
+    instant: DateTime<Utc>,
+) -> ApiResult<Vec<Block>> {
     Ok(sqlx::query_scalar!(
-        "SELECT id FROM blocks WHERE facility_id = $1 AND closure_id = $2",
+        r#"SELECT blocks AS "block!: Block" FROM blocks
+           WHERE facility_id = $1 AND closure_id = $2 AND ends_at > $3"#,
         transaction.facility_id,
         closure_id,
+        instant,
     )
     .fetch_all(transaction.connection())
     .await?)

@@ -97,7 +97,7 @@ async fn get_closure(
     Ok(Json(ClosureDetail { closure, bookings }))
 }
 
-/// Lift a closure: its blocks are deleted, and its cancelled bookings stay cancelled.
+/// Lift a closure: its remaining time is freed, and its cancelled bookings stay cancelled.
 #[utoipa::path(tag = "closures", responses((status = 200, body = CourtClosure)))]
 #[post("/court-closures/{id}/lift")]
 async fn lift_closure(

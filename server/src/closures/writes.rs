@@ -1,11 +1,13 @@
 //! Closes courts and opens them again.
 
+use anyhow::Context;
+use chrono::{DurationRound, TimeDelta};
 use uuid::Uuid;
 
 use super::gaps::find_gaps;
 use super::model::{ClosureScope, CourtClosure, CreateClosureRequest};
 use super::repository::{
-    load_affected_bookings, load_allocations, load_block_ids, load_overlapping_closures,
+    load_affected_bookings, load_allocations, load_blocks_ending_after, load_overlapping_closures,
     save_closure,
 };
 use crate::blocks::model::Block;
@@ -58,14 +60,27 @@ pub async fn close_courts(
     Ok(closure)
 }
 
-/// Deletes the closure's blocks. Its cancelled bookings stay cancelled, and time that another
+/// Frees the closure's time from the start of the current hour. Earlier hours stay blocked, so
+/// reports do not count them as open. Its cancelled bookings stay cancelled, and time that another
 /// closure also covers passes to that one.
 pub(super) async fn reopen_courts(
     transaction: &mut FacilityTransaction,
     closure: CourtClosure,
 ) -> ApiResult<CourtClosure> {
-    let block_ids = load_block_ids(transaction, closure.id).await?;
-    delete_blocks(transaction, &block_ids).await?;
+    let reopens_at = transaction
+        .now
+        .duration_trunc(TimeDelta::hours(1))
+        .context("cannot truncate the current time to the hour")?;
+    let mut unstarted_block_ids = Vec::new();
+    for mut block in load_blocks_ending_after(transaction, closure.id, reopens_at).await? {
+        if block.starts_at < reopens_at {
+            block.ends_at = reopens_at;
+            save_block(transaction, &block).await?;
+        } else {
+            unstarted_block_ids.push(block.id);
+        }
+    }
+    delete_blocks(transaction, &unstarted_block_ids).await?;
 
     for mut other in load_overlapping_closures(transaction, &closure).await? {
         other

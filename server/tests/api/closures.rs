@@ -245,6 +245,20 @@ async fn lifting_frees_the_slots_and_keeps_the_cancellations() {
 }
 
 #[actix_web::test]
+async fn lifting_keeps_the_elapsed_hours_blocked() {
+    let (app, facility) = spawn_facility().await;
+    let closure = create_closure(&facility, "14:00", "22:00", json!({})).await;
+    app.clock.set(parse_local_time("17:20"));
+
+    lift_closure(&facility, &closure).await;
+
+    assert_eq!(
+        get_blocked_periods(&facility, &closure).await,
+        ["14:00-17:00"]
+    );
+}
+
+#[actix_web::test]
 async fn repeated_lifting_keeps_the_first_time() {
     let (app, facility) = spawn_facility().await;
     let closure = create_closure(&facility, "18:00", "22:00", json!({})).await;
