@@ -86,6 +86,16 @@ describe('signing out', () => {
     ]);
   });
 
+  it('stops push messages that an earlier launch registered for', async () => {
+    const app = await startApp({ handlers: { 'PUT /me/device-token': () => undefined } });
+    await app.runtime.session.registerDeviceToken('device-1', 'ios');
+    const restartedApp = await restartApp(app, { isOffline: true });
+
+    await restartedApp.runtime.session.signOut();
+
+    expect(restartedApp.services.pushGateway.unregister).toHaveBeenCalled();
+  });
+
   it.each(['GET /me', 'GET /sync'])('ignores a %s response that arrives later', async (route) => {
     const app = await startApp();
     const delay = createDeferred();

@@ -12,7 +12,7 @@ import type { SyncEngine } from '@/sync/syncEngine';
 import { Mutex } from '@/utils/mutex';
 
 /** Also records whose queue and cache are on disk. */
-export const STORED_ACCOUNT: StoredValue = { name: 'account', formatVersion: 1 };
+const STORED_ACCOUNT: StoredValue = { name: 'account', formatVersion: 1 };
 
 export interface SessionState {
   status: 'restoring' | 'restoreFailed' | 'signedOut' | 'signedIn';
@@ -168,7 +168,8 @@ export class SessionManager {
     await preferences.loadValues();
     await services.systemNotifications.clearAll();
     services.fileSharer.deleteSharedFiles();
-    if (this.deviceToken) services.pushGateway.unregister().catch(() => undefined);
+    // Also without `deviceToken`: an earlier launch may have registered this device.
+    services.pushGateway.unregister().catch(() => undefined);
     this.deviceToken = undefined;
   }
 }

@@ -79,6 +79,18 @@ export class BookingQueue {
     });
   };
 
+  /** Erases the personal data of deleted customers. Their entries stay, for the user to resolve. */
+  async eraseCustomers(customerIds: readonly string[]): Promise<void> {
+    const { store } = this.options;
+    for (const { id } of store.listUnsaved()) {
+      await store.updateEntry(id, (entry) =>
+        entry && customerIds.includes(entry.booking.customerId)
+          ? { ...entry, newCustomer: null, booking: { ...entry.booking, note: '' } }
+          : entry,
+      );
+    }
+  }
+
   listUnsent(): QueuedBooking[] {
     return this.options.store.listUnsaved().filter((entry) => entry.status !== 'rejected');
   }

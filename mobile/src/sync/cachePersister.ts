@@ -4,17 +4,23 @@ import type { EncryptedStore, StoredValue } from './encryptedStore';
 import type { FacilityCache, SerializedCache } from './facilityCache';
 import type { QueueStore } from './queueStore';
 import type { ScheduleLoader } from './scheduleLoader';
+import type { ServerQueries, StoredQuery } from './serverQueries';
 
 /** Increment when a cached type changes; the old cache is then discarded and fetched again. */
 const STORED_CACHE: StoredValue = { name: 'cache', formatVersion: 1 };
 
 export const SAVE_THROTTLE_MS = 5000;
 
+interface StoredCache extends SerializedCache {
+  serverQueries: StoredQuery[];
+}
+
 interface CachePersisterOptions {
   cache: FacilityCache;
   crashReporter: CrashReporter;
   queueStore: QueueStore;
   scheduleLoader: ScheduleLoader;
+  serverQueries: ServerQueries;
   storage: EncryptedStore;
 }
 
@@ -23,25 +29,32 @@ export class CachePersister {
   private timer: ReturnType<typeof setTimeout> | null = null;
 
   constructor(private readonly options: CachePersisterOptions) {
-    options.cache.subscribe(() => {
-      this.timer ??= setTimeout(() => void this.saveCache(), SAVE_THROTTLE_MS);
-    });
+    options.cache.subscribe(() => this.scheduleSave());
+    options.serverQueries.subscribe(() => this.scheduleSave());
   }
 
   async restoreCache(): Promise<void> {
-    const serialized = await this.options.storage.readValue<SerializedCache>(STORED_CACHE);
-    if (serialized) this.options.cache.restore(serialized);
+    const { cache, serverQueries, storage } = this.options;
+    const storedCache = await storage.readValue<StoredCache>(STORED_CACHE);
+    if (!storedCache) return;
+    cache.restore(storedCache);
+    serverQueries.restore(storedCache.serverQueries);
   }
 
   /** Never rejects: after a failure the previous value is still consistent. */
   async saveCache(): Promise<void> {
-    const { cache, crashReporter, queueStore, scheduleLoader, storage } = this.options;
+    const { cache, crashReporter, queueStore, scheduleLoader, serverQueries, storage } =
+      this.options;
     this.cancelSave();
     const serialized = cache.serialize(scheduleLoader.listRetainedDates());
     if (!serialized) return;
+    const storedCache: StoredCache = {
+      ...serialized,
+      serverQueries: serverQueries.serialize(cache.getCustomerIds()),
+    };
     const savedIds = queueStore.listSavedIds();
     try {
-      await storage.writeValue(STORED_CACHE, serialized);
+      await storage.writeValue(STORED_CACHE, storedCache);
       await queueStore.removeSaved(savedIds);
     } catch (error) {
       crashReporter.reportError(error);
@@ -51,5 +64,9 @@ export class CachePersister {
   cancelSave(): void {
     if (this.timer) clearTimeout(this.timer);
     this.timer = null;
+  }
+
+  private scheduleSave(): void {
+    this.timer ??= setTimeout(() => void this.saveCache(), SAVE_THROTTLE_MS);
   }
 }

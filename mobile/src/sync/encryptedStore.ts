@@ -7,10 +7,11 @@ const ROW_KEY_PREFIX = 'quadrario.data.';
 /** Android's AsyncStorage cannot read a row of about 2 MB. Base64 takes one byte a character. */
 const MAX_ROW_LENGTH = 900_000;
 
-/** A stored value. Reading it with another `formatVersion` returns null. */
 export interface StoredValue {
   name: string;
   formatVersion: number;
+  /** True when the server has no copy, so an unreadable value must not be treated as missing. */
+  isIrreplaceable?: boolean;
 }
 
 function getRowKey(name: string, rowIndex: number): string {
@@ -36,18 +37,24 @@ export class EncryptedStore {
   ) {}
 
   /**
-   * Returns null for a missing or corrupt value. Rejects when the storage itself fails, since the
-   * value may be intact and must not be overwritten.
+   * Returns null for a missing value, and for a replaceable one that is corrupt or has another
+   * `formatVersion`. Any other failure rejects, so that the caller does not overwrite the value.
    */
-  readValue<Data>({ name, formatVersion }: StoredValue): Promise<Data | null> {
+  readValue<Data>({ name, formatVersion, isIrreplaceable }: StoredValue): Promise<Data | null> {
     return this.mutex.runExclusive(async () => {
       const ciphertext = await this.readCiphertext(name);
       if (ciphertext === null) return null;
       const key = await this.getEncryptionKey();
       try {
         const envelope = JSON.parse(await this.services.cipher.decrypt(ciphertext, key));
-        return envelope.formatVersion === formatVersion ? (envelope.data as Data) : null;
-      } catch {
+        if (envelope.formatVersion !== formatVersion) {
+          throw new Error(
+            `${name} has formatVersion ${envelope.formatVersion}, expected ${formatVersion}`,
+          );
+        }
+        return envelope.data as Data;
+      } catch (error) {
+        if (isIrreplaceable) throw error;
         return null;
       }
     });

@@ -24,6 +24,8 @@ export interface SerializedCache {
 /** The device's copy of the facility's data, held in the query cache with one query per date. */
 export class FacilityCache {
   private checkpoint: Checkpoint | null = null;
+  /** Unlike `checkpoint.sequence`, it does not go back, so no two syncs share a number. */
+  private lastSequence = 0;
   private readonly listeners = new Set<() => void>();
 
   constructor(private readonly queryClient: QueryClient) {}
@@ -41,6 +43,10 @@ export class FacilityCache {
 
   getFacilityConfig(): FacilityConfig | undefined {
     return this.queryClient.getQueryData(localKeys.facilityConfig);
+  }
+
+  getCustomerIds(): Set<string> {
+    return new Set(this.getState()?.customers.map(({ id }) => id));
   }
 
   hasDay(date: LocalDate): boolean {
@@ -66,7 +72,7 @@ export class FacilityCache {
         ? { facilityConfig, customers: [], notifications: [], days: {} }
         : this.getState();
     if (!state) throw new Error('The first sync response is not a snapshot');
-    const sequence = (this.checkpoint?.sequence ?? 0) + 1;
+    const sequence = ++this.lastSequence;
     this.commitState(applyChanges(state, response), { cursor, revision, sequence });
   }
 
@@ -105,6 +111,7 @@ export class FacilityCache {
   }
 
   restore({ state, checkpoint, lastSyncedAt }: SerializedCache): void {
+    this.lastSequence = checkpoint.sequence;
     this.setLastSyncedAt(lastSyncedAt);
     this.commitState(state, checkpoint);
   }

@@ -19,6 +19,9 @@ export function getServerQueryKey(...parts: QueryKey): QueryKey {
   return ['server', ...parts];
 }
 
+/** The on-demand queries, by first key part, whose latest result is stored with the cache. */
+export const STORED_SERVER_QUERY_NAMES = ['tasks', 'priceRules', 'series', 'closures'] as const;
+
 export function createQueryClient(): QueryClient {
   // A request made offline fails at once instead of pausing, so that the screen can say why.
   const queryClient = new QueryClient({
@@ -34,5 +37,8 @@ export function createQueryClient(): QueryClient {
     // `applyChanges` shares rows by id, which survives an insertion; sharing by index does not.
     structuralSharing: false,
   });
+  for (const name of STORED_SERVER_QUERY_NAMES) {
+    queryClient.setQueryDefaults(getServerQueryKey(name), { gcTime: Infinity });
+  }
   return queryClient;
 }

@@ -7,7 +7,7 @@ import { localKeys } from './queryClient';
 import type { QueuedBooking } from './queuedBooking';
 
 /** Unlike the cache, the queue cannot be fetched again: a new version must convert the old one. */
-const STORED_QUEUE: StoredValue = { name: 'queue', formatVersion: 1 };
+const STORED_QUEUE: StoredValue = { name: 'queue', formatVersion: 1, isIrreplaceable: true };
 
 /** The queue's entries. Each update is on disk before anything else can observe it. */
 export class QueueStore {

@@ -54,7 +54,7 @@ export function useWrite<Result, Variables = void>({
     }
 
     if (getChanges) engine.cache.applyWrite(getChanges(result, variables), checkpoint);
-    engine.invalidateServerQueries();
+    engine.serverQueries.invalidateAll();
     const sync = engine.syncNow();
     if (!getChanges) await sync;
     return result;

@@ -13,9 +13,9 @@ import { CachePersister } from './cachePersister';
 import type { EncryptedStore } from './encryptedStore';
 import { EventStream } from './eventStream';
 import { FacilityCache } from './facilityCache';
-import { getServerQueryKey } from './queryClient';
 import { QueueStore } from './queueStore';
 import { ScheduleLoader } from './scheduleLoader';
+import { ServerQueries } from './serverQueries';
 
 export const POLL_INTERVAL_MS = 10_000;
 
@@ -37,6 +37,7 @@ export class SyncEngine {
   readonly connection: ConnectionStore;
   readonly queue: BookingQueue;
   readonly scheduleLoader: ScheduleLoader;
+  readonly serverQueries: ServerQueries;
   private readonly persister: CachePersister;
   private readonly queueStore: QueueStore;
   private readonly stream: EventStream;
@@ -58,6 +59,7 @@ export class SyncEngine {
     this.cache = cache;
     this.connection = connection;
     this.scheduleLoader = new ScheduleLoader(shared);
+    this.serverQueries = new ServerQueries(queryClient);
     this.queueStore = new QueueStore(storage, queryClient);
     this.queue = new BookingQueue({
       ...shared,
@@ -72,6 +74,7 @@ export class SyncEngine {
       crashReporter: services.crashReporter,
       queueStore: this.queueStore,
       scheduleLoader: this.scheduleLoader,
+      serverQueries: this.serverQueries,
     });
     this.stream = new EventStream({
       services,
@@ -84,7 +87,7 @@ export class SyncEngine {
     connection.subscribe((state, previousState) => {
       const status = getConnectionStatus(state);
       if (status === 'online' && getConnectionStatus(previousState) !== 'online') {
-        this.invalidateServerQueries();
+        this.serverQueries.invalidateAll();
         this.updateActivity();
       } else if (state.hasNetwork !== previousState.hasNetwork) {
         this.updateActivity();
@@ -109,7 +112,7 @@ export class SyncEngine {
     this.persister.cancelSave();
     await this.queueStore.close();
     this.cache.clear();
-    this.options.queryClient.removeQueries({ queryKey: getServerQueryKey() });
+    this.serverQueries.clear();
   }
 
   setForeground(isForeground: boolean): void {
@@ -130,15 +133,16 @@ export class SyncEngine {
     return this.waitingSync;
   };
 
-  invalidateServerQueries(): void {
-    void this.options.queryClient.invalidateQueries({ queryKey: getServerQueryKey() });
-  }
-
   private async runSync(signal: AbortSignal): Promise<void> {
     if (signal.aborted) return;
     const checkpoint = this.cache.getCheckpoint();
     const query = { since: checkpoint?.cursor };
     const response = await this.options.api.get('/sync', { query, signal });
+    const deletedCustomerIds = response.deletions
+      .filter(({ type }) => type === 'customer')
+      .map(({ id }) => id);
+    // Before the cursor passes these deletions, so that a restart cannot skip the erasure.
+    if (deletedCustomerIds.length > 0) await this.queue.eraseCustomers(deletedCustomerIds);
     // A write or a schedule reached the cache meanwhile, and may be newer than this response.
     if (this.cache.getCheckpoint() !== checkpoint) return this.runSync(signal);
 
@@ -147,7 +151,10 @@ export class SyncEngine {
     if (response.isSnapshot) this.scheduleLoader.cancelRequests();
     if (response.isSnapshot || response.cursor !== checkpoint?.cursor) {
       this.cache.applySync(response);
-      this.invalidateServerQueries();
+      if (response.isSnapshot || deletedCustomerIds.length > 0) {
+        this.serverQueries.eraseDeletedCustomers(this.cache.getCustomerIds());
+      }
+      this.serverQueries.invalidateAll();
     }
     void this.queue.flushQueue();
     this.scheduleLoader.loadMissingDays().catch(this.handleError);
