@@ -54,7 +54,7 @@ test('editing the days of a rule leaves its amount unchanged', async ({ page, ow
   await getButton(page, 'Salvar preço').click();
 
   await expect(getButton(page, /seg a sáb.*R\$\s1\.200,50/)).toBeVisible();
-  await expect(page.getByText(/domingo, 08:00–22:00/)).toBeVisible();
+  await expect(page.getByText(/domingo\s08:00–22:00/)).toBeVisible();
 });
 
 test('deleting the last rule shows the empty list', async ({ page, owner, signIn }) => {

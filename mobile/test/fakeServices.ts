@@ -15,7 +15,7 @@ const NONCE_LENGTH = 12;
 const TAG_LENGTH = 16;
 
 /** The device's AES-GCM format on Node's implementation. */
-export const nodeCipher: Cipher = {
+const nodeCipher: Cipher = {
   generateKey: async () => randomBytes(32).toString('base64'),
   async encrypt(plaintext, key) {
     const nonce = randomBytes(NONCE_LENGTH);

@@ -1,7 +1,8 @@
 import type { ErrorCode, FieldError, Problem } from './types';
 
 /** The server's codes, and those of failures that happen on the device. */
-export type ApiErrorCode = ErrorCode | 'offline' | 'unreachable' | 'booking_being_sent';
+export type ApiErrorCode =
+  ErrorCode | 'offline' | 'unreachable' | 'booking_being_sent' | 'saved_without_changes';
 
 interface ApiErrorDetails {
   /** The method and the path template, such as `GET /bookings/{id}`. */

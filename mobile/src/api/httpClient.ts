@@ -6,7 +6,7 @@ import type { ConnectionStore } from './connection';
 import { ApiError, isConnectionError } from './errors';
 import type { Problem } from './types';
 
-export const REQUEST_TIMEOUT_MS = 8000;
+const REQUEST_TIMEOUT_MS = 8000;
 
 export interface HttpRequest {
   method: string;

@@ -18,6 +18,7 @@ export { FeedbackProvider } from './feedback/FeedbackProvider';
 export { ListSkeleton, Skeleton } from './feedback/Skeleton';
 export { useToast } from './feedback/Toast';
 export { useConfirmDiscard, useDiscardGuard } from './feedback/useDiscardGuard';
+export { DateTimeFields } from './forms/DateTimeFields';
 export { Field, inputBoxStyles } from './forms/Field';
 export { FormEmailField, FormMoneyField, FormPhoneField, FormTextField } from './forms/FormFields';
 export { DateField, OptionField, TimeField } from './forms/SelectFields';

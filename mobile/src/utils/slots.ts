@@ -2,7 +2,7 @@ import { createInterval, hasOverlap, type Interval, toInterval } from './interva
 import { type FacilityHours, getBusinessDate, getOpenInterval } from './openingHours';
 import { DAY_MS, type Instant, type LocalDate, MINUTE_MS, toEpochMs } from './time';
 
-export const MAX_SLOTS_PER_BOOKING = 8;
+const MAX_SLOTS_PER_BOOKING = 8;
 export const MAX_DAYS_AHEAD = 365;
 
 export interface SlotSettings extends FacilityHours {

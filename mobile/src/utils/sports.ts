@@ -21,7 +21,7 @@ export const BUILT_IN_SPORTS = [
 
 export type BuiltInSport = (typeof BUILT_IN_SPORTS)[number];
 
-export function isBuiltInSport(sport: string): sport is BuiltInSport {
+function isBuiltInSport(sport: string): sport is BuiltInSport {
   return (BUILT_IN_SPORTS as readonly string[]).includes(sport);
 }
 

@@ -43,7 +43,6 @@ export function CodeInput({ value, isInvalid, onChange }: CodeInputProps): React
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
         selectionColor="transparent"
         style={[StyleSheet.absoluteFill, styles.input]}
       />

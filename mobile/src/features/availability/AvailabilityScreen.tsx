@@ -117,11 +117,12 @@ function AvailabilitySearch({
       );
     if (status === 'offline')
       return (
-        <EmptyState
+        <ErrorState
           compact
-          illustration="offline"
+          offline
           title={t('notCached.title')}
           message={t('notCached.message')}
+          onRetry={retry}
         />
       );
     return status === 'error' ? <ErrorState onRetry={retry} /> : <ListSkeleton />;

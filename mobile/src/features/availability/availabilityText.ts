@@ -1,4 +1,5 @@
 import { t } from '@/i18n';
+import { joinLines, joinParagraphs } from '@/utils/messageText';
 import { formatMoney } from '@/utils/money';
 import { getSportLabel } from '@/utils/sports';
 import { formatDuration, formatTimeRange, formatWeekdayDate, type LocalDate } from '@/utils/time';
@@ -41,12 +42,12 @@ export function buildAvailabilityText(input: AvailabilityTextInput): string {
     }),
     formatWeekdayDate(input.date),
   ];
-  const sections = DAY_PARTS.flatMap((dayPart) => {
+  const sections = DAY_PARTS.map((dayPart) => {
     const lines = slots
       .filter((slot) => slot.dayPart === dayPart)
       .flatMap((slot) => formatSlotLines(slot, facility.timezone));
-    return lines.length > 0 ? [[`*${t(`availability:dayParts.${dayPart}`)}*`, ...lines]] : [];
+    return lines.length > 0 && joinLines(`*${t(`availability:dayParts.${dayPart}`)}*`, ...lines);
   });
-  const closing = [...(staleDataNotice ? [staleDataNotice] : []), t('availability:text.closing')];
-  return [heading, ...sections, closing].map((lines) => lines.join('\n')).join('\n\n');
+  const closing = joinLines(staleDataNotice, t('availability:text.closing'));
+  return joinParagraphs(joinLines(...heading), ...sections, closing);
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Chip, Column, DateField, Row, TimeField } from '@/components';
+import { Banner, Chip, DateTimeFields, Row } from '@/components';
 import { useToday } from '@/features/calendar/useToday';
 import { useFacilityConfig } from '@/sync';
 import type { Interval } from '@/utils/interval';
@@ -43,42 +43,34 @@ export function BlockPeriodFields({
 
   return (
     <>
-      <Row align="flex-end">
-        <Column flex={3}>
-          <DateField
-            label={t('startDate')}
-            value={period.startDate}
-            today={today}
-            minDate={today}
-            onChange={(startDate) => onChange(moveBlockStart(period, { startDate }, timezone))}
-          />
-        </Column>
-        <Column flex={2}>
-          <TimeField
-            label={t('startTime')}
-            value={period.startTime}
-            onChange={(startTime) => onChange(moveBlockStart(period, { startTime }, timezone))}
-          />
-        </Column>
-      </Row>
-      <Row align="flex-end">
-        <Column flex={3}>
-          <DateField
-            label={t('endDate')}
-            value={period.endDate}
-            today={today}
-            minDate={period.startDate}
-            onChange={(endDate) => onChange({ ...period, endDate })}
-          />
-        </Column>
-        <Column flex={2}>
-          <TimeField
-            label={t('endTime')}
-            value={period.endTime}
-            onChange={(endTime) => onChange({ ...period, endTime })}
-          />
-        </Column>
-      </Row>
+      <DateTimeFields
+        date={{
+          label: t('startDate'),
+          value: period.startDate,
+          today,
+          minDate: today,
+          onChange: (startDate) => onChange(moveBlockStart(period, { startDate }, timezone)),
+        }}
+        time={{
+          label: t('startTime'),
+          value: period.startTime,
+          onChange: (startTime) => onChange(moveBlockStart(period, { startTime }, timezone)),
+        }}
+      />
+      <DateTimeFields
+        date={{
+          label: t('endDate'),
+          value: period.endDate,
+          today,
+          minDate: period.startDate,
+          onChange: (endDate) => onChange({ ...period, endDate }),
+        }}
+        time={{
+          label: t('endTime'),
+          value: period.endTime,
+          onChange: (endTime) => onChange({ ...period, endTime }),
+        }}
+      />
       {error ? <Banner variant="compact" tone="danger" message={error} /> : null}
       <Row wrap role="group" aria-label={t('presets.label')}>
         {listPresets().map(({ label, interval }) => (

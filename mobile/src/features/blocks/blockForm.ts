@@ -11,7 +11,7 @@ import {
   toLocalDate,
 } from '@/utils/time';
 
-export const MAX_BLOCK_DAYS = 366;
+const MAX_BLOCK_DAYS = 366;
 export const MAX_REASON_LENGTH = 120;
 
 /** Calendar dates and `HH:mm` times on the facility's wall clock. */

@@ -1,4 +1,4 @@
-import { useApi } from '@/api';
+import { useApi, useCreateResource } from '@/api';
 import type { ApiSchema, Block } from '@/api/types';
 import { useWrite } from '@/sync';
 
@@ -12,12 +12,23 @@ interface BlockWrites {
 
 export function useBlockWrites(): BlockWrites {
   const api = useApi();
+  const createResource = useCreateResource();
+
+  function patchBlock({ id, ...body }: BlockFields): Promise<Block> {
+    return api.patch('/blocks/{id}', { path: { id }, body });
+  }
+
   const creation = useWrite({
-    mutationFn: (body: BlockFields) => api.post('/blocks', { body }),
+    mutationFn: (body: BlockFields) =>
+      createResource({
+        id: body.id,
+        create: () => api.post('/blocks', { body }),
+        reconcile: () => patchBlock(body),
+      }),
     getChanges: (block) => ({ blocks: [block] }),
   });
   const update = useWrite({
-    mutationFn: ({ id, ...body }: BlockFields) => api.patch('/blocks/{id}', { path: { id }, body }),
+    mutationFn: patchBlock,
     getChanges: (block) => ({ blocks: [block] }),
   });
   const deletion = useWrite({

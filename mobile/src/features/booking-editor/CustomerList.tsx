@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Customer } from '@/api/types';
 import {
@@ -51,7 +50,6 @@ function useLikelyCustomers(slot: BookingSlot): LikelyCustomer[] {
 
 export function CustomerList({ query, slot, onSelect, onAdd }: CustomerListProps): ReactElement {
   const { t } = useTranslation('bookingEditor');
-  const insets = useSafeAreaInsets();
   const matches = useCustomerSearch(query);
   const likelyCustomers = useLikelyCustomers(slot);
   const searchText = query.trim();
@@ -71,7 +69,7 @@ export function CustomerList({ query, slot, onSelect, onAdd }: CustomerListProps
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,
-        paddingBottom: spacing.lg + insets.bottom,
+        paddingBottom: spacing.lg,
       }}
       ListHeaderComponent={
         <Column style={styles.header}>

@@ -1,13 +1,16 @@
+import { startApp } from '@test/app';
 import {
   buildBooking,
   buildCourt,
   buildCustomer,
   buildFacility,
   buildFacilityConfig,
+  buildSubmission,
 } from '@test/builders';
-import { createProblem, type RenderOptions, renderScreen } from '@test/render';
+import { createProblem, createWrapper, type RenderOptions, renderScreen } from '@test/render';
 import { setSearchParams } from '@test/routerMock';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { setNetwork } from '@test/syncState';
+import { act, renderAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { NewBookingScreen } from './NewBookingScreen';
@@ -187,6 +190,23 @@ describe('queue', () => {
     await pressButton('Descartar');
 
     await waitFor(() => expect(runtime.syncEngine.queue.listUnsent()).toEqual([]));
+  });
+
+  it('does not let a booking that was queued again under a new id conflict with itself', async () => {
+    const app = await startApp({ isOffline: true });
+    const { queue } = app.runtime.syncEngine;
+    const submission = buildSubmission();
+    app.backend.deleteRow('booking', submission.booking.id);
+    await queue.submitBooking(submission);
+    await setNetwork(app, true);
+    await setNetwork(app, false);
+    await queue.submitBooking(submission);
+    setSearchParams({ queuedId: submission.booking.id });
+
+    await renderAsync(<NewBookingScreen />, { wrapper: createWrapper(app) });
+
+    expect(screen.getByRole('button', { name: 'Salvar reserva' })).toBeOnTheScreen();
+    expect(screen.queryByText('Esse horário acabou de ser reservado')).toBeNull();
   });
 
   it('applies the edit to the stored booking when the queue sends it meanwhile', async () => {

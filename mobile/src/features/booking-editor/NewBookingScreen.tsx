@@ -58,9 +58,9 @@ function NewBookingEditor(params: NewBookingParams): ReactElement {
 function QueuedBookingEditor({ queuedId }: { queuedId: string }): ReactElement {
   const { t } = useTranslation('bookingEditor');
   const entry = useQueuedBookings().find(({ id }) => id === queuedId);
-  // If the queue sends the entry while the editor is open, the form goes on to edit the booking.
-  const savedBooking = useCachedBooking(queuedId);
   const [initialEntry] = useState(entry);
+  // If the queue sends the entry while the editor is open, the form goes on to edit the booking.
+  const savedBooking = useCachedBooking(initialEntry?.booking.id);
   const { markSeen } = useSeenRejections();
 
   useEffect(() => {
@@ -81,7 +81,7 @@ function QueuedBookingEditor({ queuedId }: { queuedId: string }): ReactElement {
   return (
     <BookingEditor
       title={t(initialEntry.status === 'rejected' ? 'rejectedTitle' : 'queuedTitle')}
-      bookingId={queuedId}
+      bookingId={savedBooking?.id ?? queuedId}
       initialValues={getQueuedFormValues(initialEntry)}
       savedBooking={savedBooking}
       isQueued

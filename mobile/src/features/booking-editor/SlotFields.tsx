@@ -12,13 +12,14 @@ import {
   Section,
   useDisclosure,
 } from '@/components';
+import { isActiveBooking } from '@/features/bookings/bookingRules';
 import { useCourtName } from '@/features/bookings/useCourtName';
 import { listActiveCourts } from '@/features/calendar/activeCourts';
 import { listDurations } from '@/utils/slots';
 import { getSportLabel, toSportOption } from '@/utils/sports';
 import { formatDuration, formatWeekdayDateTime } from '@/utils/time';
 
-import { getSlotInterval, isMovable } from './bookingForm';
+import { getSlotInterval } from './bookingForm';
 import { canFitDuration, isCourtFree } from './slotRules';
 import type { BookingForm } from './useBookingForm';
 
@@ -35,7 +36,7 @@ export function SlotFields({ editor, onChooseTime }: SlotFieldsProps): ReactElem
   const { slot } = editor.values;
   const courtName = useCourtName()(slot.courtId);
   const interval = getSlotInterval(slot);
-  const isLocked = baseBooking !== undefined && !isMovable(baseBooking);
+  const isLocked = baseBooking !== undefined && !isActiveBooking(baseBooking);
   const isUnverified = context.dayStatus === 'offline' || context.dayStatus === 'error';
   const timeText = interval
     ? formatWeekdayDateTime(interval.start, context.facility.timezone)

@@ -48,7 +48,7 @@ export function isSameSlot(first: BookingSlot, second: BookingSlot): boolean {
   return hasSameTimeAndCourt(first, second) && first.sport === second.sport;
 }
 
-export function toBookingSlot(fields: SlotFields, date: LocalDate): BookingSlot {
+function toBookingSlot(fields: SlotFields, date: LocalDate): BookingSlot {
   return {
     date,
     start: toEpochMs(fields.startsAt),
@@ -99,8 +99,4 @@ export function getQueuedFormValues(entry: QueuedBooking): BookingFormValues {
     note: booking.note ?? '',
     manualPrice: typeof booking.priceCents === 'number' ? formatAmount(booking.priceCents) : null,
   });
-}
-
-export function isMovable({ status }: Booking): boolean {
-  return status === 'pending' || status === 'confirmed';
 }

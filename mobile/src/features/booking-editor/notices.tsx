@@ -34,7 +34,11 @@ export function SlotProblemNotice({
   return (
     <View style={styles.problem}>
       <Banner variant="bar" tone="danger" message={getErrorCodeMessage(problem)} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+      >
         <View role="group" aria-label={t('slot.nearest')} style={styles.alternatives}>
           {alternatives.map(({ court, start }) => (
             <Chip

@@ -1,11 +1,12 @@
 import type { Booking } from '@/api/types';
+import { isActiveBooking } from '@/features/bookings/bookingRules';
 import { getStatusLabel } from '@/features/bookings/bookingStatus';
 import { t } from '@/i18n';
 import { formatMoney } from '@/utils/money';
 import { getSportLabel } from '@/utils/sports';
 import { formatDayMonth, formatTimeRange } from '@/utils/time';
 
-import { type BookingFormValues, getSavedFormValues, isMovable, isSameSlot } from './bookingForm';
+import { type BookingFormValues, getSavedFormValues, isSameSlot } from './bookingForm';
 
 const MAX_QUOTED_NOTE_LENGTH = 120;
 
@@ -23,7 +24,7 @@ export function rebaseFormValues(
 ): BookingFormValues {
   const baseValues = getSavedFormValues(base);
   const latestValues = getSavedFormValues(latest);
-  const keepsSlot = isMovable(latest) && !isSameSlot(values.slot, baseValues.slot);
+  const keepsSlot = isActiveBooking(latest) && !isSameSlot(values.slot, baseValues.slot);
   return {
     ...values,
     slot: keepsSlot ? values.slot : latestValues.slot,

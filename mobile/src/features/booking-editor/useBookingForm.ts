@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import type { Booking, CreateCustomerRequest, Customer } from '@/api/types';
+import { moveRecurrenceStart } from '@/features/series';
 import { useFacilityConfig } from '@/sync';
 import { formatAmount, parseMoney } from '@/utils/money';
 import { type PriceQuote, quotePrice } from '@/utils/priceQuote';
@@ -105,6 +106,9 @@ export function useBookingForm(options: BookingFormOptions): BookingForm {
     }
     form.clearErrors('manualPrice');
     form.setValue('slot', nextSlot, AS_USER_CHANGE);
+    if (values.recurrence) {
+      form.setValue('recurrence', moveRecurrenceStart(values.recurrence, slot.date, nextSlot.date));
+    }
   }
 
   function selectCustomer(customer: Customer): void {

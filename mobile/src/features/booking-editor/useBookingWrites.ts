@@ -15,7 +15,7 @@ import type { PriceFields } from './bookingPrice';
 export type SaveOutcome = 'saved' | 'queued' | 'savedSeries' | 'dismissed';
 
 /** A form that passed validation. */
-export interface BookingSubmission {
+export interface ValidatedBooking {
   values: BookingFormValues;
   customerId: string;
   slotFields: SlotFields;
@@ -24,8 +24,8 @@ export interface BookingSubmission {
 }
 
 interface BookingWrites {
-  createBooking: (id: string, submission: BookingSubmission) => Promise<SaveOutcome>;
-  updateBooking: (base: Booking, submission: BookingSubmission) => Promise<SaveOutcome>;
+  createBooking: (id: string, submission: ValidatedBooking) => Promise<SaveOutcome>;
+  updateBooking: (base: Booking, submission: ValidatedBooking) => Promise<SaveOutcome>;
 }
 
 /** Sends a submission to the queue, the booking or its series. Refusals are thrown. */
@@ -38,7 +38,7 @@ export function useBookingWrites(seriesEditor: ReturnType<typeof useSeriesEditor
   });
   const bookingUpdate = useUpdateBooking();
 
-  async function createBooking(id: string, submission: BookingSubmission): Promise<SaveOutcome> {
+  async function createBooking(id: string, submission: ValidatedBooking): Promise<SaveOutcome> {
     const { values, customerId, slotFields, priceFields } = submission;
     const fields = { id, customerId, ...slotFields, ...priceFields, note: values.note.trim() };
     const newCustomer = values.newCustomer ?? undefined;
@@ -56,7 +56,7 @@ export function useBookingWrites(seriesEditor: ReturnType<typeof useSeriesEditor
     return result.status;
   }
 
-  async function updateBooking(base: Booking, submission: BookingSubmission): Promise<SaveOutcome> {
+  async function updateBooking(base: Booking, submission: ValidatedBooking): Promise<SaveOutcome> {
     const { values, customerId, slotFields } = submission;
     const note = values.note.trim();
     const isSlotChanged = !isSameSlot(values.slot, getSavedFormValues(base).slot);

@@ -12,7 +12,7 @@ import { useServices } from '@/services';
 import { getSlotInterval, toSlotFields } from './bookingForm';
 
 import type { BookingForm } from './useBookingForm';
-import { type BookingSubmission, useBookingWrites } from './useBookingWrites';
+import { useBookingWrites, type ValidatedBooking } from './useBookingWrites';
 
 interface BookingSaver {
   save: () => void;
@@ -43,7 +43,7 @@ export function useSaveBooking(
     showToast({ message, tone: 'error' });
   }
 
-  function validateForm(): BookingSubmission | null {
+  function validateForm(): ValidatedBooking | null {
     const interval = getSlotInterval(values.slot);
     if (!interval || !price || editor.slotProblem || !values.customerId) {
       showError(t('slot.required'));

@@ -17,7 +17,7 @@ export function useSlotContext(date: LocalDate, editedId?: string): DaySlotConte
   const { schedule, status } = useDaySchedule(date);
   const queuedBookings = useQueuedBookings()
     .filter((entry) => entry.status !== 'rejected' && entry.businessDate === date)
-    .map((entry) => entry.booking);
+    .map(({ id, booking }) => ({ ...booking, id }));
   const bookings = [...(schedule?.bookings ?? []), ...queuedBookings].filter(
     (booking) => booking.id !== editedId,
   );

@@ -2,9 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isConnectionError } from '@/api';
-import { EmptyState, ErrorState, ListSkeleton, Screen, Skeleton } from '@/components';
+import { EmptyState, ListSkeleton, Screen, Skeleton } from '@/components';
 import { radii } from '@/constants/theme';
+import { QueryPlaceholder } from '@/features/connection/QueryPlaceholder';
 
 import { type BookingQuery, type LoadedBooking, useBooking } from './useBooking';
 
@@ -30,13 +30,11 @@ export function BookingLoader({ title, navigation, children }: BookingLoaderProp
           message={t('detail.notFoundMessage')}
           action={{ label: t('detail.backToCalendar'), onPress: () => router.dismissTo('/') }}
         />
-      ) : query.error ? (
-        <ErrorState offline={isConnectionError(query.error)} onRetry={query.refetch} />
       ) : (
-        <>
+        <QueryPlaceholder query={query}>
           <Skeleton height={120} radius={radii.hero} />
           <ListSkeleton rowCount={3} />
-        </>
+        </QueryPlaceholder>
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
-import { createId, getErrorMessage, hasErrorCode, useApi } from '@/api';
+import { getErrorMessage, hasErrorCode, useApi, useRequestId } from '@/api';
 import type { ApiSchema, Booking, BookingDetail } from '@/api/types';
 import { t } from '@/i18n';
 import { useWrite } from '@/sync';
@@ -33,10 +33,11 @@ export function useBookingWrite<Variables>(
 
 export function useUpdateBooking(): UseMutationResult<BookingDetail, Error, BookingUpdate> {
   const api = useApi();
-  return useBookingWrite(({ booking, changes }: BookingUpdate) =>
+  const getRequestId = useRequestId();
+  return useBookingWrite(({ booking: { id, version }, changes }: BookingUpdate) =>
     api.patch('/bookings/{id}', {
-      path: { id: booking.id },
-      body: { ...changes, requestId: createId(), version: booking.version },
+      path: { id },
+      body: { ...changes, version, requestId: getRequestId({ id, version, changes }) },
     }),
   );
 }

@@ -8,3 +8,7 @@ export function isCourtActive(court: Court): boolean {
 export function listActiveCourts(courts: readonly Court[]): Court[] {
   return courts.filter(isCourtActive).sort((first, second) => first.sortOrder - second.sortOrder);
 }
+
+export function coversActiveCourts(courtIds: readonly string[], courts: readonly Court[]): boolean {
+  return listActiveCourts(courts).every(({ id }) => courtIds.includes(id));
+}

@@ -5,6 +5,7 @@ import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState, useRefreshControl } from '@/components';
 import { colors, FAB_CLEARANCE, spacing } from '@/constants/theme';
+import { useCourts } from '@/features/courts/useCourts';
 import { useSession } from '@/session';
 import { useFacilityConfig, useSyncNow } from '@/sync';
 import { getOpenInterval } from '@/utils/openingHours';
@@ -31,7 +32,7 @@ export function StateContainer({ children }: { children: ReactNode }): ReactElem
 export function NoCourtsState(): ReactElement {
   const { t } = useTranslation('calendar');
   const { isOwner } = useSession();
-  const hasCourts = useFacilityConfig().courts.some((court) => court.deletedAt === null);
+  const hasCourts = useCourts().length > 0;
 
   return (
     <StateContainer>

@@ -2,13 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, isConnectionError } from '@/api';
+import { getErrorMessage } from '@/api';
 import type { ApiSchema } from '@/api/types';
 import {
   Banner,
   Button,
   Column,
-  ErrorState,
   HeroCard,
   ListSkeleton,
   Row,
@@ -20,12 +19,13 @@ import {
   useToast,
 } from '@/components';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/features/connection/QueryPlaceholder';
 import { useNow } from '@/services';
 import { useFacilityConfig } from '@/sync';
 import { toInterval } from '@/utils/interval';
 
 import { groupNotices } from './closureNotices';
-import { formatPeriod, getClosureStatus } from './closurePeriod';
+import { formatClosurePeriod, getClosureStatus } from './closurePeriod';
 import { useClosureDetail, useLiftClosure } from './closureQueries';
 import { ClosureStatusBadge } from './ClosureStatusBadge';
 import { formatCourtNames } from './courtNames';
@@ -56,12 +56,11 @@ export function ClosureDetailScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     if (data) return <ClosureContent {...data} />;
-    if (error) return <ErrorState offline={isConnectionError(error)} onRetry={refetch} />;
     return (
-      <>
+      <QueryPlaceholder query={{ error, refetch }}>
         <Skeleton height={140} />
         <ListSkeleton rowCount={3} />
-      </>
+      </QueryPlaceholder>
     );
   }
 
@@ -107,7 +106,7 @@ function ClosureContent({ closure, bookings }: ApiSchema<'ClosureDetail'>): Reac
             {closure.reason}
           </Text>
           <Text variant="bodyStrong" color="textInverse" tabular>
-            {formatPeriod(toInterval(closure), facility.timezone)}
+            {formatClosurePeriod(toInterval(closure), facility.timezone)}
           </Text>
           <Text variant="secondary" color="textInverseMuted">
             {`${formatCourtNames(courts, closure.courtIds)} · ${t('cancelledCount', { count: bookings.length })}`}

@@ -2,27 +2,15 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isConnectionError } from '@/api';
 import type { ApiSchema } from '@/api/types';
-import {
-  Button,
-  Card,
-  Column,
-  EmptyState,
-  ErrorState,
-  Icon,
-  ListSkeleton,
-  Row,
-  Screen,
-  Section,
-  Text,
-} from '@/components';
+import { Button, Card, Column, EmptyState, Icon, Row, Screen, Section, Text } from '@/components';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/features/connection/QueryPlaceholder';
 import { useNow } from '@/services';
 import { useFacilityConfig } from '@/sync';
 import { toInterval } from '@/utils/interval';
 
-import { formatPeriod, getClosureStatus } from './closurePeriod';
+import { formatClosurePeriod, getClosureStatus } from './closurePeriod';
 import { useClosures } from './closureQueries';
 import { ClosureStatusBadge } from './ClosureStatusBadge';
 import { formatCourtNames } from './courtNames';
@@ -37,12 +25,7 @@ export function ClosureListScreen(): ReactElement {
     ['scheduled', 'active'].includes(getClosureStatus(closure, now));
 
   function renderContent(): ReactElement {
-    if (!closures)
-      return error ? (
-        <ErrorState offline={isConnectionError(error)} onRetry={refetch} />
-      ) : (
-        <ListSkeleton rowCount={3} />
-      );
+    if (!closures) return <QueryPlaceholder query={{ error, refetch }} />;
     if (closures.length === 0)
       return (
         <EmptyState
@@ -102,7 +85,7 @@ function ClosureSection({
                 <Text variant="bodyStrong">{closure.reason}</Text>
                 <ClosureStatusBadge status={getClosureStatus(closure, now)} />
               </Row>
-              <Text tabular>{formatPeriod(toInterval(closure), facility.timezone)}</Text>
+              <Text tabular>{formatClosurePeriod(toInterval(closure), facility.timezone)}</Text>
               <Text variant="secondary">
                 {`${formatCourtNames(courts, closure.courtIds)} · ${t('cancelledCount', { count: closure.cancelledBookingIds.length })}`}
               </Text>

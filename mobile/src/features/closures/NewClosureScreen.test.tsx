@@ -39,6 +39,21 @@ describe('NewClosureScreen', () => {
     });
   });
 
+  it('sends no deposit outcome when it showed no deposit', async () => {
+    const { server } = await renderForm({
+      handlers: {
+        'POST /court-closures/preview': () => ({ bookings: [buildBooking()] }),
+        [CREATE_ROUTE]: ({ body }) => body,
+      },
+    });
+
+    await pressSubmit();
+    await userEvent.press(await screen.findByRole('button', { name: 'Fechar quadras' }));
+
+    await waitFor(() => expect(server.getRequests(CREATE_ROUTE)).toHaveLength(1));
+    expect(server.getRequests(CREATE_ROUTE)[0]?.body).not.toHaveProperty('depositOutcome');
+  });
+
   it('asks for the reason when it is none of the usual ones', async () => {
     await renderForm();
     await userEvent.press(screen.getByRole('radio', { name: 'Outro' }));

@@ -29,7 +29,7 @@ import { AffectedBookings } from './AffectedBookings';
 import { listPeriodPresets, validatePeriod } from './closurePeriod';
 import { useClosurePreview, useCreateClosure } from './closureQueries';
 import { closureSchema, type ClosureValues } from './closureSchema';
-import { PeriodFields } from './PeriodFields';
+import { ClosurePeriodFields } from './ClosurePeriodFields';
 import { ReasonField } from './ReasonField';
 
 export function NewClosureScreen(): ReactElement {
@@ -86,7 +86,8 @@ export function NewClosureScreen(): ReactElement {
         ...scope,
         id,
         reason: values.reason,
-        depositOutcome: values.depositOutcome,
+        // The server refuses a payment that arrived after the preview, instead of guessing.
+        depositOutcome: depositCents > 0 ? values.depositOutcome : undefined,
       });
       showToast({ message: t('form.done') });
       allowExit();
@@ -142,7 +143,7 @@ export function NewClosureScreen(): ReactElement {
           onChange={courtIds.field.onChange}
         />
       </Field>
-      <PeriodFields
+      <ClosurePeriodFields
         value={period.field.value}
         onChange={period.field.onChange}
         error={period.fieldState.error?.message}

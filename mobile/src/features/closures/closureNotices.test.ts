@@ -28,6 +28,24 @@ describe('groupNotices', () => {
 });
 
 describe('buildNoticeMessage', () => {
+  it('states the calendar date of a game after midnight', () => {
+    const booking = {
+      ...evening,
+      startsAt: '2027-01-14T03:30:00Z',
+      endsAt: '2027-01-14T04:30:00Z',
+    };
+
+    const message = buildNoticeMessage({
+      facility: { name: 'Arena Teste', timezone: 'America/Sao_Paulo' },
+      customerName: 'Marina Costa',
+      reason: 'Chuva',
+      notice: { customerId: 'customer-1', bookings: [booking], refundedCents: 0, keptCents: 0 },
+      getCourtName: () => 'Areia 1',
+    });
+
+    expect(message).toContain('Quinta, 14/01/2027 · 00:30–01:30');
+  });
+
   it('names every cancelled game, the reason and the refund', () => {
     const message = buildNoticeMessage({
       facility: { name: 'Arena Teste', timezone: 'America/Sao_Paulo' },

@@ -1,8 +1,9 @@
 import type { ApiSchema, Booking } from '@/api/types';
 import { getGreeting } from '@/features/messages/bookingMessages';
 import { t } from '@/i18n';
+import { joinLines, joinParagraphs } from '@/utils/messageText';
 import { formatMoney } from '@/utils/money';
-import { formatDayMonth, formatTimeRange, formatWeekdayDate } from '@/utils/time';
+import { formatDayMonth, formatTimeRange, formatWeekdayDate, toLocalDate } from '@/utils/time';
 
 type CancelledBooking = ApiSchema<'CancelledBooking'>;
 
@@ -60,21 +61,20 @@ export function buildNoticeMessage({
   });
   const bookingLines = notice.bookings.map((booking) =>
     [
-      formatWeekdayDate(booking.businessDate),
+      formatWeekdayDate(toLocalDate(booking.startsAt, facility.timezone)),
       formatTimeRange(booking.startsAt, booking.endsAt, facility.timezone),
       getCourtName(booking.courtId),
     ].join(' · '),
   );
-  const details: string[] = [t('closures:message.reason', { reason })];
-  if (notice.refundedCents > 0)
-    details.push(t('closures:message.refund', { amount: formatMoney(notice.refundedCents) }));
 
-  return [
-    [getGreeting(customerName), intro],
-    bookingLines,
-    details,
-    [t('closures:message.closing')],
-  ]
-    .map((lines) => lines.join('\n'))
-    .join('\n\n');
+  return joinParagraphs(
+    joinLines(getGreeting(customerName), intro),
+    joinLines(...bookingLines),
+    joinLines(
+      t('closures:message.reason', { reason }),
+      notice.refundedCents > 0 &&
+        t('closures:message.refund', { amount: formatMoney(notice.refundedCents) }),
+    ),
+    t('closures:message.closing'),
+  );
 }

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@/utils/time';
 
 import {
-  formatPeriod,
+  formatClosurePeriod,
   getClosureStatus,
   getDayPeriod,
   listPeriodPresets,
@@ -19,7 +19,7 @@ const toInstant = (dateTime: string) => `2027-01-${dateTime}:00-03:00`;
 function describePresets(now: string) {
   return listPeriodPresets(facility, toInstant(now)).map(({ preset, period }) => [
     preset,
-    formatPeriod(period, timezone),
+    formatClosurePeriod(period, timezone),
   ]);
 }
 
@@ -46,7 +46,7 @@ describe('listPeriodPresets', () => {
 
 describe('getDayPeriod', () => {
   it('takes the whole calendar day when the facility is closed', () => {
-    expect(formatPeriod(getDayPeriod(facility, '2027-01-12'), timezone)).toBe(
+    expect(formatClosurePeriod(getDayPeriod(facility, '2027-01-12'), timezone)).toBe(
       'Ter, 12/01/2027 às 00:00 até Qua, 13/01/2027 às 00:00',
     );
   });

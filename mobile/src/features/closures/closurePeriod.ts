@@ -16,7 +16,7 @@ import {
   toLocalDate,
 } from '@/utils/time';
 
-export const MAX_CLOSURE_DAYS = 62;
+const MAX_CLOSURE_DAYS = 62;
 export const MAX_CLOSURE_DAYS_BACK = 6;
 
 export type PeriodPreset = 'restOfToday' | 'nextTwoHours' | 'tomorrow';
@@ -73,7 +73,7 @@ export function getClosureStatus(
 }
 
 /** `'Qua, 13/01/2027 · 18:00–23:00'`, or both dates when the period lasts a day or more. */
-export function formatPeriod({ start, end }: Interval, timezone: string): string {
+export function formatClosurePeriod({ start, end }: Interval, timezone: string): string {
   if (end - start < DAY_MS) {
     return `${formatWeekdayDate(toLocalDate(start, timezone), 'short')} · ${formatTimeRange(start, end, timezone)}`;
   }

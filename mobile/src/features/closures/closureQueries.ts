@@ -1,8 +1,9 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
-import { useApi } from '@/api';
+import { assertStoredFields, useApi, useCreateResource } from '@/api';
 import type { ApiSchema } from '@/api/types';
 import { useServerQuery, useWrite } from '@/sync';
+import { toInterval } from '@/utils/interval';
 
 type CourtClosure = ApiSchema<'CourtClosure'>;
 type CreateClosureRequest = ApiSchema<'CreateClosureRequest'>;
@@ -29,16 +30,29 @@ export function useClosurePreview(
 ): UseQueryResult<ApiSchema<'ClosurePreview'>> {
   const api = useApi();
   return useServerQuery({
-    queryKey: ['closures', 'preview', body],
+    queryKey: ['closurePreview', body],
     queryFn: ({ signal }) => api.post('/court-closures/preview', { body, signal }),
     enabled: isEnabled,
   });
 }
 
+function toComparedFields(closure: CourtClosure | CreateClosureRequest): object {
+  return { ...toInterval(closure), courtIds: [...closure.courtIds].sort(), reason: closure.reason };
+}
+
 export function useCreateClosure(): UseMutationResult<CourtClosure, Error, CreateClosureRequest> {
   const api = useApi();
+  const createResource = useCreateResource();
   return useWrite({
-    mutationFn: (body: CreateClosureRequest) => api.post('/court-closures', { body }),
+    mutationFn: (body: CreateClosureRequest) =>
+      createResource({
+        id: body.id,
+        create: () => api.post('/court-closures', { body }),
+        reconcile: (stored) => {
+          assertStoredFields(toComparedFields(stored), toComparedFields(body));
+          return stored;
+        },
+      }),
   });
 }
 

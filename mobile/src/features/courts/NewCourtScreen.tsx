@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createId, useApi } from '@/api';
+import { createId, useApi, useCreateResource } from '@/api';
 import { useWrite } from '@/sync';
 
 import { CourtEditor } from './CourtEditor';
@@ -11,8 +11,14 @@ export function NewCourtScreen(): ReactElement {
   const { t } = useTranslation('courts');
   const api = useApi();
   const [courtId] = useState(createId);
+  const createResource = useCreateResource();
   const creation = useWrite({
-    mutationFn: (fields: CourtFields) => api.post('/courts', { body: { id: courtId, ...fields } }),
+    mutationFn: (fields: CourtFields) =>
+      createResource({
+        id: courtId,
+        create: () => api.post('/courts', { body: { id: courtId, ...fields } }),
+        reconcile: () => api.patch('/courts/{id}', { path: { id: courtId }, body: fields }),
+      }),
     getChanges: (court) => ({ courts: [court] }),
   });
 

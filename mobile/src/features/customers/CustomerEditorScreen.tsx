@@ -18,7 +18,8 @@ import {
   useToast,
 } from '@/components';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
-import { useCustomer, useFacilityConfig } from '@/sync';
+import { useCourts } from '@/features/courts/useCourts';
+import { useCustomer } from '@/sync';
 import { listCourtSports, toSportOption } from '@/utils/sports';
 
 import { ContactFields } from './ContactFields';
@@ -37,7 +38,7 @@ interface CustomerFormProps {
 
 function CustomerForm({ customer, query = '' }: CustomerFormProps): ReactElement {
   const { t } = useTranslation('customers');
-  const { courts } = useFacilityConfig();
+  const courts = useCourts();
   const goBack = useGoBack();
   const showToast = useToast();
   const saveCustomer = useSaveCustomer(customer?.id);
@@ -50,10 +51,7 @@ function CustomerForm({ customer, query = '' }: CustomerFormProps): ReactElement
   const phoneText = useWatch({ control, name: 'phone' });
   const preferredSports = useController({ control, name: 'preferredSports' }).field;
   const allowExit = useDiscardGuard(isDirty);
-  const sports = listCourtSports([
-    ...courts.filter((court) => court.deletedAt === null),
-    { sports: customer?.preferredSports ?? [] },
-  ]);
+  const sports = listCourtSports([...courts, { sports: customer?.preferredSports ?? [] }]);
 
   function replaceWithDetail({ id }: Customer): void {
     allowExit();

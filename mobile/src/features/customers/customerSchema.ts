@@ -1,24 +1,19 @@
 import * as v from 'valibot';
 
 import type { Customer } from '@/api/types';
+import { emailSchema } from '@/features/auth/emailSchema';
 import { t } from '@/i18n';
 import { formatPhone, formatPhoneInput, normalizePhone } from '@/utils/phone';
+import { createTextSchema } from '@/utils/textSchema';
 
 import { isPhoneQuery } from './customerSearch';
 
-function createTextSchema(maxLength: number): v.GenericSchema<string> {
-  return v.pipe(
-    v.string(),
-    v.trim(),
-    v.maxLength(maxLength, t('customers:validation.tooLong', { max: maxLength })),
-  );
-}
+const MAX_NOTES_LENGTH = 500;
 
 const nameSchema = v.pipe(
   v.string(),
-  v.transform((name) => name.normalize().replace(/\s+/g, ' ')),
-  createTextSchema(80),
-  v.nonEmpty(t('customers:validation.nameRequired')),
+  v.normalize(),
+  createTextSchema({ maxLength: 80, requiredMessage: t('customers:validation.nameRequired') }),
   v.minLength(2, t('customers:validation.nameTooShort')),
 );
 
@@ -33,9 +28,9 @@ const phoneSchema = v.pipe(
 );
 
 const optionalEmailSchema = v.pipe(
-  createTextSchema(254),
-  v.transform((email) => email.toLowerCase() || null),
-  v.nullable(v.pipe(v.string(), v.email(t('customers:validation.invalidEmail')))),
+  v.string(),
+  v.transform((email) => email.trim() || null),
+  v.nullable(emailSchema),
 );
 
 export const contactSchema = v.object({ name: nameSchema, phone: phoneSchema });
@@ -44,8 +39,12 @@ export const customerSchema = v.object({
   ...contactSchema.entries,
   email: optionalEmailSchema,
   preferredSports: v.array(v.string()),
-  preferredTimes: createTextSchema(120),
-  notes: createTextSchema(500),
+  preferredTimes: createTextSchema({ maxLength: 120 }),
+  notes: v.pipe(
+    v.string(),
+    v.trim(),
+    v.maxLength(MAX_NOTES_LENGTH, t('common:tooLong', { maxLength: MAX_NOTES_LENGTH })),
+  ),
 });
 
 export type ContactValues = v.InferInput<typeof contactSchema>;

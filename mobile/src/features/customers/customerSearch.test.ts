@@ -1,6 +1,6 @@
 import { buildCustomer } from '@test/builders';
 
-import { getCustomerIndex, searchCustomers } from './customerSearch';
+import { getSearchIndex, searchCustomers } from './customerSearch';
 
 const customers = [
   buildCustomer({ name: 'Maria da Conceição', phone: '+5511987654321' }),
@@ -11,7 +11,7 @@ const customers = [
 ];
 
 function searchNames(query: string) {
-  return searchCustomers(getCustomerIndex(customers), query).map(({ name }) => name);
+  return searchCustomers(getSearchIndex(customers), query).map(({ name }) => name);
 }
 
 describe('searchCustomers', () => {

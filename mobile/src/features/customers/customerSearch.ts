@@ -15,11 +15,11 @@ interface SearchEntry {
   nationalDigits: string;
 }
 
-export type CustomerIndex = readonly SearchEntry[];
+export type SearchIndex = readonly SearchEntry[];
 
 // Cached rows keep their identity while unchanged, so a sync normalizes only the changed names.
 const entryCache = new WeakMap<Customer, SearchEntry>();
-const indexCache = new WeakMap<readonly Customer[], CustomerIndex>();
+const indexCache = new WeakMap<readonly Customer[], SearchIndex>();
 
 function getSearchEntry(customer: Customer): SearchEntry {
   const entry = entryCache.get(customer) ?? {
@@ -33,7 +33,7 @@ function getSearchEntry(customer: Customer): SearchEntry {
 }
 
 /** Returns `customers` sorted by name and prepared for `searchCustomers`, once per array. */
-export function getCustomerIndex(customers: readonly Customer[]): CustomerIndex {
+export function getSearchIndex(customers: readonly Customer[]): SearchIndex {
   const index =
     indexCache.get(customers) ??
     customers
@@ -60,7 +60,7 @@ function listPhoneFragments(query: string): string[] {
  * Returns the customers that match every term of `query`, by name. Those matched at the start of
  * a word come first: "ana" lists Ana before Adriana.
  */
-export function searchCustomers(index: CustomerIndex, query: string): Customer[] {
+export function searchCustomers(index: SearchIndex, query: string): Customer[] {
   const terms = splitSearchTerms(query);
   const wordStarts = terms.map((term) => ` ${term}`);
   const phoneFragments = isPhoneQuery(query) ? listPhoneFragments(query) : null;

@@ -1,7 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { createId, useApi } from '@/api';
+import { createId, useApi, useCreateResource } from '@/api';
 import type { Customer } from '@/api/types';
 import { useWrite } from '@/sync';
 
@@ -19,18 +19,18 @@ export function useSaveCustomer(
 ): UseMutationResult<Customer, Error, CustomerSave> {
   const api = useApi();
   const [id] = useState(() => existingId ?? createId());
-  const hasSentCreate = useRef(false);
+  const createResource = useCreateResource();
 
   async function saveCustomer({ fields, changedNames }: CustomerSave): Promise<Customer> {
     if (existingId) {
       const entries = Object.entries(fields).filter(([name]) => changedNames.includes(name));
       return api.patch('/customers/{id}', { path: { id }, body: Object.fromEntries(entries) });
     }
-    const isRetry = hasSentCreate.current;
-    hasSentCreate.current = true;
-    const customer = await api.post('/customers', { body: { id, ...fields } });
-    // A repeated create returns the first attempt's row, which lacks any later correction.
-    return isRetry ? api.patch('/customers/{id}', { path: { id }, body: fields }) : customer;
+    return createResource({
+      id,
+      create: () => api.post('/customers', { body: { id, ...fields } }),
+      reconcile: () => api.patch('/customers/{id}', { path: { id }, body: fields }),
+    });
   }
 
   return useWrite({

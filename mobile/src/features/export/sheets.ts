@@ -154,7 +154,7 @@ function listSettingsSheets(
       court: ({ courtId }) =>
         courtId ? cells.toCourtName(courtId) : toTextCell(t('export:allCourts')),
       sport: ({ sport }) => (sport ? toSportsCell([sport]) : toTextCell(t('export:anySport'))),
-      weekdays: (rule) => toTextCell(formatWeekdays(rule.weekdays)),
+      weekdays: (rule) => toTextCell(formatWeekdayList(rule.weekdays)),
       start: (rule) => toTimeCell(rule.start),
       end: (rule) => toTimeCell(rule.end),
       pricePerHour: (rule) => toMoneyCell(rule.pricePerHourCents),
@@ -182,7 +182,7 @@ function listSettingsSheets(
   ];
 }
 
-function formatWeekdays(weekdays: readonly number[]): string {
+function formatWeekdayList(weekdays: readonly number[]): string {
   return WEEKDAYS_FROM_MONDAY.filter((weekday) => weekdays.includes(weekday))
     .map((weekday) => getWeekdayName(weekday, 'short'))
     .join(', ');

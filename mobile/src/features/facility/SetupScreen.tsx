@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { applyFieldErrors, createId, getErrorMessage, useApi } from '@/api';
+import { applyFieldErrors, createId, getErrorMessage, useApi, useCreateResource } from '@/api';
 import { Banner, Button, HeroCard, Screen, Text, useToast } from '@/components';
 import { AccountMenu } from '@/features/auth/AccountMenu';
 import { UserNameField } from '@/features/settings/UserNameField';
@@ -19,6 +19,7 @@ export function SetupScreen(): ReactElement {
   const { me, reloadMe } = useSession();
   const showToast = useToast();
   const [facilityId] = useState(createId);
+  const createResource = useCreateResource();
   const form = useForm({
     resolver: valibotResolver(setupSchema),
     defaultValues: { ...DEFAULT_FACILITY_VALUES, userName: me?.user.name ?? '' },
@@ -28,7 +29,11 @@ export function SetupScreen(): ReactElement {
     async ({ userName, ...facility }) => {
       try {
         await api.patch('/me', { body: { name: userName } });
-        await api.post('/facility', { body: { id: facilityId, ...facility } });
+        await createResource({
+          id: facilityId,
+          create: () => api.post('/facility', { body: { id: facilityId, ...facility } }),
+          reconcile: () => api.patch('/facility', { body: facility }),
+        });
         await reloadMe();
         router.push('/courts');
         router.push('/courts/new');

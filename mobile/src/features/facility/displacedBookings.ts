@@ -1,5 +1,6 @@
 import type { ApiClient } from '@/api';
 import type { Booking } from '@/api/types';
+import { isActiveBooking } from '@/features/bookings/bookingRules';
 import { containsInterval, toInterval } from '@/utils/interval';
 import { getBusinessDate, getOpenInterval, type FacilityHours } from '@/utils/openingHours';
 import { MAX_DAYS_AHEAD } from '@/utils/slots';
@@ -21,7 +22,7 @@ export function findDisplacedBookings(
   now: Date,
 ): Booking[] {
   return bookings
-    .filter((booking) => booking.status === 'pending' || booking.status === 'confirmed')
+    .filter(isActiveBooking)
     .filter((booking) => toEpochMs(booking.endsAt) > now.getTime())
     .filter((booking) => isInsideHours(booking, currentHours) && !isInsideHours(booking, nextHours))
     .sort((first, second) => toEpochMs(first.startsAt) - toEpochMs(second.startsAt));

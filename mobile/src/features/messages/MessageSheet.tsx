@@ -6,8 +6,8 @@ import { Button, Column, Row, Sheet, Text } from '@/components';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useSession } from '@/session';
 import { useFacilityConfig } from '@/sync';
+import { joinParagraphs } from '@/utils/messageText';
 
-import { joinParagraphs } from './bookingMessages';
 import { useMessaging } from './useMessaging';
 import { useStaleDataNotice } from './useStaleDataNotice';
 

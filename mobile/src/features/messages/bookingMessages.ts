@@ -7,6 +7,7 @@ import {
 } from '@/features/bookings/bookingRules';
 import { getBalanceCents } from '@/features/payments/balance';
 import { t } from '@/i18n';
+import { joinLines, joinParagraphs, type OptionalText } from '@/utils/messageText';
 import { formatMoney } from '@/utils/money';
 import { getSportLabel } from '@/utils/sports';
 import {
@@ -25,16 +26,6 @@ export interface BookingMessageInput {
   courtName: string;
   facility: Facility;
   now: Instant;
-}
-
-type OptionalText = string | false | null;
-
-function joinLines(...lines: OptionalText[]): string {
-  return lines.filter(Boolean).join('\n');
-}
-
-export function joinParagraphs(...paragraphs: OptionalText[]): string {
-  return paragraphs.filter(Boolean).join('\n\n');
 }
 
 /** Uses the whole name, because a customer may be a group such as "Turma do Beto". */

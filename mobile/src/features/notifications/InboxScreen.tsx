@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getErrorMessage } from '@/api';
 import type { Notification } from '@/api/types';
@@ -37,7 +36,6 @@ export function InboxScreen(): ReactElement {
   const now = useNow();
   const today = toLocalDate(now, facility.timezone);
   const refreshControl = useRefreshControl(useSyncNow());
-  const insets = useSafeAreaInsets();
   const showToast = useToast();
   const markRead = useMarkRead();
   const markAllRead = useMarkAllRead();
@@ -127,7 +125,7 @@ export function InboxScreen(): ReactElement {
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{
             paddingHorizontal: spacing.lg,
-            paddingBottom: spacing.lg + insets.bottom,
+            paddingBottom: spacing.lg,
           }}
           {...refreshControl}
         />

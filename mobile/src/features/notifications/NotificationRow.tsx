@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Notification } from '@/api/types';
 import { Column, IconTile, Row, Text, Touchable, type IconName } from '@/components';
 import { colors, radii, spacing, type Tone } from '@/constants/theme';
+import { getCustomerName } from '@/features/customers/customerName';
 import { useSession } from '@/session';
 import { useCustomer, useFacilityConfig } from '@/sync';
 import { formatRelativeDateTime, formatTime } from '@/utils/time';
@@ -26,7 +27,7 @@ export function NotificationRow({
   now,
   onPress,
 }: NotificationRowProps): ReactElement {
-  const { t } = useTranslation(['notifications', 'customers']);
+  const { t } = useTranslation('notifications');
   const { facility, courts, members } = useFacilityConfig();
   const { me } = useSession();
   const { type, bookingCount, customerId, courtId, startsAt, actorId, read } = notification;
@@ -34,7 +35,7 @@ export function NotificationRow({
 
   const title = t(`types.${type}`, { count: bookingCount });
   const subject = [
-    customerId && (customer?.name ?? t('customers:removedName')),
+    customerId && getCustomerName(customer),
     courts.find((court) => court.id === courtId)?.name,
   ]
     .filter(Boolean)

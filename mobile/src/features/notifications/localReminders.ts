@@ -1,4 +1,5 @@
 import type { Booking, Customer, FacilityConfig } from '@/api/types';
+import { getCustomerName } from '@/features/customers/customerName';
 import { t } from '@/i18n';
 import type { LocalReminder } from '@/services';
 import {
@@ -44,7 +45,7 @@ export function listLocalReminders(source: ReminderSource): LocalReminder[] {
         court: config.courts.find((court) => court.id === booking.courtId)?.name ?? '',
       }),
       body: t('notifications:localReminder.body', {
-        customer: customersById.get(booking.customerId)?.name ?? t('customers:removedName'),
+        customer: getCustomerName(customersById.get(booking.customerId)),
         date: formatDayMonth(toLocalDate(booking.startsAt, timezone)),
         syncedAt,
       }),

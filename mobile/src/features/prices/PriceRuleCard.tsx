@@ -6,7 +6,7 @@ import type { PriceRule } from '@/api/types';
 import { Card, Column, Icon, Row, Text, WeekdayPills } from '@/components';
 import { formatMoney } from '@/utils/money';
 
-import { formatHours, formatRuleSport, formatWeekdays } from './priceText';
+import { formatRuleHours, formatRuleSport, formatWeekdays } from './priceText';
 
 interface PriceRuleCardProps {
   rule: PriceRule;
@@ -15,7 +15,7 @@ interface PriceRuleCardProps {
 
 export function PriceRuleCard({ rule, courtsLabel }: PriceRuleCardProps): ReactElement {
   const { t } = useTranslation('prices');
-  const hours = formatHours(rule);
+  const hours = formatRuleHours(rule);
   const sport = formatRuleSport(rule.sport);
   const price = formatMoney(rule.pricePerHourCents);
   const weekdays = formatWeekdays(rule.weekdays);

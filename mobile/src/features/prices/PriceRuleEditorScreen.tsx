@@ -16,6 +16,7 @@ import {
   useToast,
 } from '@/components';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/features/connection/QueryPlaceholder';
 import { useFacilityConfig } from '@/sync';
 
 import {
@@ -26,7 +27,6 @@ import {
   toPriceRuleValues,
 } from './priceRuleForm';
 import { PriceRuleInputs } from './PriceRuleInputs';
-import { PriceRulesPlaceholder } from './PriceRulesPlaceholder';
 import { useDeletePriceRule, usePriceRules, useSavePriceRule } from './usePriceRules';
 
 interface PriceRuleEditorProps {
@@ -120,7 +120,7 @@ export function EditPriceRuleScreen(): ReactElement {
           action={{ label: t('form.backToList'), onPress: () => router.dismissTo('/prices') }}
         />
       ) : (
-        <PriceRulesPlaceholder query={query} />
+        <QueryPlaceholder query={query} />
       )}
     </Screen>
   );

@@ -13,7 +13,7 @@ import {
   TimeField,
   WeekdayPicker,
 } from '@/components';
-import { useFacilityConfig } from '@/sync';
+import { useCourts } from '@/features/courts/useCourts';
 import { listCourtSports } from '@/utils/sports';
 
 import {
@@ -31,7 +31,7 @@ interface PriceRuleInputsProps {
 
 export function PriceRuleInputs({ control, isNew }: PriceRuleInputsProps): ReactElement {
   const { t } = useTranslation('prices');
-  const courts = useFacilityConfig().courts.filter((court) => court.deletedAt === null);
+  const courts = useCourts();
   const courtIds = useController({ control, name: 'courtIds' }).field;
   const sport = useController({ control, name: 'sport' }).field;
   const weekdays = useController({ control, name: 'weekdays' });

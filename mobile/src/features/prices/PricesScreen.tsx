@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Screen, Section, Text } from '@/components';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/features/connection/QueryPlaceholder';
 import { useFacilityConfig } from '@/sync';
 
 import { PriceGapWarnings } from './PriceGapWarnings';
 import { PriceRuleCard } from './PriceRuleCard';
 import { groupPriceRules } from './priceRuleGroups';
-import { PriceRulesPlaceholder } from './PriceRulesPlaceholder';
 import { usePriceRules } from './usePriceRules';
 
 export function PricesScreen(): ReactElement {
@@ -31,7 +31,7 @@ export function PricesScreen(): ReactElement {
       onRefresh={query.refetch}
     >
       {!query.data ? (
-        <PriceRulesPlaceholder query={query} />
+        <QueryPlaceholder query={query} />
       ) : groups.length === 0 ? (
         <EmptyState
           illustration="prices"

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { FacilityConfig, PriceRule } from '@/api/types';
+import { coversActiveCourts } from '@/features/calendar/activeCourts';
 import { amountSchema } from '@/features/payments/amountSchema';
 import { t } from '@/i18n';
 import { WEEKDAYS_FROM_MONDAY } from '@/i18n/weekdays';
@@ -9,7 +10,7 @@ import { toMinuteRange } from '@/utils/openingHours';
 import { listCourtSports } from '@/utils/sports';
 import { formatTimeOfDay, MINUTES_PER_DAY } from '@/utils/time';
 
-import { coversActiveCourts, type PriceGap } from './priceText';
+import { type PriceGap } from './priceText';
 
 const timeSchema = v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[03]0$/));
 

@@ -20,12 +20,12 @@ describe('describeGap', () => {
   const gap = { courtIds: ['1', '2'], sport: null, weekdays: [0], start: '08:00', end: '12:00' };
 
   it('names the courts, day and hours', () => {
-    expect(describeGap(gap, courts)).toBe('Areia 1 e 2 · domingo, 08:00–12:00');
+    expect(describeGap(gap, courts)).toBe('Areia 1 e 2 · domingo\n08:00–12:00');
   });
 
   it('abbreviates a gap on every court and names its sport', () => {
     expect(describeGap({ ...gap, courtIds: ['1', '2', '3'], sport: 'padel' }, courts)).toBe(
-      'Todas as quadras · Padel · domingo, 08:00–12:00',
+      'Todas as quadras · Padel · domingo\n08:00–12:00',
     );
   });
 });

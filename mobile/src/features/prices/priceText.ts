@@ -1,7 +1,8 @@
 import type { ApiSchema, Court } from '@/api/types';
-import { listActiveCourts } from '@/features/calendar/activeCourts';
+import { coversActiveCourts } from '@/features/calendar/activeCourts';
 import { t } from '@/i18n';
 import { getWeekdayName, WEEKDAYS_FROM_MONDAY } from '@/i18n/weekdays';
+import { joinLines } from '@/utils/messageText';
 import { getSportLabel } from '@/utils/sports';
 
 export type PriceGap = ApiSchema<'PriceGap'>;
@@ -33,7 +34,7 @@ export function formatWeekdays(weekdays: readonly number[]): string {
     : joinWords(names);
 }
 
-export function formatHours({ start, end }: { start: string; end: string }): string {
+export function formatRuleHours({ start, end }: { start: string; end: string }): string {
   return start === '00:00' && end === '00:00' ? t('prices:allDay') : `${start} – ${end}`;
 }
 
@@ -41,18 +42,15 @@ export function formatRuleSport(sport: string | null): string {
   return sport === null ? t('prices:anySport') : getSportLabel(sport);
 }
 
-export function coversActiveCourts(courtIds: readonly string[], courts: readonly Court[]): boolean {
-  return listActiveCourts(courts).every(({ id }) => courtIds.includes(id));
-}
-
-/** `'Areia 1 e 2 · domingo, 08:00–12:00'` */
+/** `'Areia 1 e 2 · domingo'`, then the hours on a line of their own, where they cannot wrap. */
 export function describeGap(gap: PriceGap, courts: readonly Court[]): string {
   const courtNames = coversActiveCourts(gap.courtIds, courts)
     ? t('prices:allCourts')
     : joinCourtNames(courts.filter(({ id }) => gap.courtIds.includes(id)).map(({ name }) => name));
-  return [
+  const scope = [
     courtNames,
     ...(gap.sport === null ? [] : [getSportLabel(gap.sport)]),
-    `${formatWeekdays(gap.weekdays)}, ${gap.start}–${gap.end}`,
-  ].join(' · ');
+    formatWeekdays(gap.weekdays),
+  ];
+  return joinLines(scope.join(' · '), `${gap.start}–${gap.end}`);
 }

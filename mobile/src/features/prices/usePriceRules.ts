@@ -1,7 +1,7 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-import { createId, useApi } from '@/api';
+import { createId, hasErrorCode, useApi, useCreateResource } from '@/api';
 import type { PriceRule } from '@/api/types';
 import { useServerQuery, useWrite } from '@/sync';
 
@@ -23,18 +23,33 @@ export function useSavePriceRule(
   existingId: string | undefined,
 ): UseMutationResult<void, Error, PriceRuleFields> {
   const api = useApi();
+  const createResource = useCreateResource();
   const sentRuleIds = useRef(new Map<string | null, string>());
 
   async function createRule(
     courtId: string | null,
     fields: Omit<PriceRuleFields, 'courtIds'>,
   ): Promise<void> {
-    const sentId = sentRuleIds.current.get(courtId);
-    const id = sentId ?? createId();
+    const id = sentRuleIds.current.get(courtId) ?? createId();
     sentRuleIds.current.set(courtId, id);
-    await api.post('/price-rules', { body: { id, courtId, ...fields } });
-    // A repeated create keeps the first attempt's row, which lacks any later correction.
-    if (sentId) await api.patch('/price-rules/{id}', { path: { id }, body: fields });
+    await createResource({
+      id,
+      create: () => api.post('/price-rules', { body: { id, courtId, ...fields } }),
+      reconcile: () => api.patch('/price-rules/{id}', { path: { id }, body: fields }),
+    });
+  }
+
+  /** A failed save may have stored rules for courts that the user has since deselected. */
+  async function deleteDeselectedRules(courtIds: readonly (string | null)[]): Promise<void> {
+    for (const [courtId, id] of sentRuleIds.current) {
+      if (courtIds.includes(courtId)) continue;
+      try {
+        await api.delete('/price-rules/{id}', { path: { id } });
+      } catch (error) {
+        if (!hasErrorCode(error, 'not_found')) throw error;
+      }
+      sentRuleIds.current.delete(courtId);
+    }
   }
 
   return useWrite({
@@ -44,9 +59,9 @@ export function useSavePriceRule(
         await api.patch('/price-rules/{id}', { path: { id: existingId }, body });
         return;
       }
-      for (const courtId of courtIds.length > 0 ? courtIds : [null]) {
-        await createRule(courtId, fields);
-      }
+      const ruleCourtIds = courtIds.length > 0 ? courtIds : [null];
+      await deleteDeselectedRules(ruleCourtIds);
+      for (const courtId of ruleCourtIds) await createRule(courtId, fields);
     },
   });
 }

@@ -8,7 +8,7 @@ import type { LocalDate } from '@/utils/time';
 
 import {
   createPeriod,
-  formatPeriod,
+  formatReportPeriod,
   getNearestDate,
   shiftPeriod,
   type ReportPeriod,
@@ -23,7 +23,7 @@ interface PeriodNavigatorProps {
 export function PeriodNavigator({ period, today, onChange }: PeriodNavigatorProps): ReactElement {
   const { t } = useTranslation('reports');
   const { isOpen, open, close } = useDisclosure();
-  const periodName = formatPeriod(period);
+  const periodName = formatReportPeriod(period);
   const label = (
     <Text variant="bodyStrong" align="center" style={styles.label}>
       {periodName}

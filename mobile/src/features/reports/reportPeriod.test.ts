@@ -1,4 +1,4 @@
-import { createPeriod, formatPeriod, getLatestEndDate, shiftPeriod } from './reportPeriod';
+import { createPeriod, formatReportPeriod, getLatestEndDate, shiftPeriod } from './reportPeriod';
 
 describe('report periods', () => {
   it('puts a Sunday at the end of its week', () => {
@@ -33,6 +33,6 @@ describe('report periods', () => {
   });
 
   it('shows both years of a week that spans them', () => {
-    expect(formatPeriod(createPeriod('week', '2027-01-01'))).toBe('28/12/2026 – 03/01/2027');
+    expect(formatReportPeriod(createPeriod('week', '2027-01-01'))).toBe('28/12/2026 – 03/01/2027');
   });
 });

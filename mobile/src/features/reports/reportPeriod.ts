@@ -78,7 +78,7 @@ export function formatDateRange({ from, to }: DateRange): string {
   return `${isSameYear ? formatDayMonth(from) : formatDate(from)} – ${formatDate(to)}`;
 }
 
-export function formatPeriod(period: ReportPeriod): string {
+export function formatReportPeriod(period: ReportPeriod): string {
   if (period.type === 'day') return formatWeekdayDate(period.from, 'short');
   return period.type === 'month' ? formatMonth(period.from) : formatDateRange(period);
 }

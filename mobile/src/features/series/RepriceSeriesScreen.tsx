@@ -5,24 +5,23 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
-import { getErrorMessage, isConnectionError } from '@/api';
+import { getErrorMessage, useRequestId } from '@/api';
 import type { ApiSchema } from '@/api/types';
 import {
   Banner,
   Button,
   ChipGroup,
   DateField,
-  ErrorState,
   Field,
   FormMoneyField,
   ListGroup,
   ListRow,
-  ListSkeleton,
   Screen,
   useDiscardGuard,
   useGoBack,
   useToast,
 } from '@/components';
+import { QueryPlaceholder } from '@/features/connection/QueryPlaceholder';
 import { getCustomerName } from '@/features/customers/customerName';
 import { amountSchema } from '@/features/payments/amountSchema';
 import { useCustomer, useFacilityConfig } from '@/sync';
@@ -33,7 +32,7 @@ import { addDays } from '@/utils/time';
 import { formatSeriesSchedule } from './recurrence';
 import { useRepriceSeries, useSeriesDetail } from './seriesQueries';
 import { getTablePriceCents } from './tablePrice';
-import { useRequestId } from './useRequestId';
+
 import { useToday } from '@/features/calendar/useToday';
 
 const agreedPriceSchema = v.object({ amount: amountSchema });
@@ -46,11 +45,7 @@ export function RepriceSeriesScreen(): ReactElement {
   if (data) return <RepriceForm series={data.series} />;
   return (
     <Screen title={t('reprice.title')} navigation="close">
-      {error ? (
-        <ErrorState offline={isConnectionError(error)} onRetry={refetch} />
-      ) : (
-        <ListSkeleton rowCount={3} />
-      )}
+      <QueryPlaceholder query={{ error, refetch }} />
     </Screen>
   );
 }

@@ -4,15 +4,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isConnectionError } from '@/api';
 import type { ApiSchema } from '@/api/types';
 import {
   Button,
   Column,
   EmptyState,
-  ErrorState,
   HeroCard,
-  ListSkeleton,
   Row,
   Screen,
   SectionTitle,
@@ -21,6 +18,7 @@ import {
 } from '@/components';
 import { spacing } from '@/constants/theme';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/features/connection/QueryPlaceholder';
 import { formatMoney } from '@/utils/money';
 import { getMonthStart } from '@/utils/time';
 
@@ -50,8 +48,7 @@ export function SeriesListScreen(): ReactElement {
           message={t('list.emptyMessage')}
         />
       );
-    if (error) return <ErrorState offline={isConnectionError(error)} onRetry={refetch} />;
-    return <ListSkeleton />;
+    return <QueryPlaceholder query={{ error, refetch }} />;
   }
 
   return (

@@ -1,4 +1,4 @@
-export type { Recurrence } from './recurrence';
+export { moveRecurrenceStart, type Recurrence } from './recurrence';
 export { RepeatField } from './RepeatField';
 export { useActiveSeriesCount } from './seriesQueries';
 export { useSeriesEditor } from './useSeriesEditor';

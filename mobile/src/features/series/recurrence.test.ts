@@ -1,4 +1,4 @@
-import { countOccurrences, formatFrequency } from './recurrence';
+import { countOccurrences, formatFrequency, moveRecurrenceStart } from './recurrence';
 
 describe('countOccurrences', () => {
   it.each([
@@ -19,5 +19,17 @@ describe('formatFrequency', () => {
     ['2027-01-14', 2, 'Quinta, quinzenal'],
   ])('describes %s every %d weeks', (date, intervalWeeks, expected) => {
     expect(formatFrequency(date, intervalWeeks)).toBe(expected);
+  });
+});
+
+describe('moveRecurrenceStart', () => {
+  const recurrence = { intervalWeeks: 1, endDate: '2027-02-04' } as const;
+
+  it('keeps an end date that still follows the start', () => {
+    expect(moveRecurrenceStart(recurrence, '2027-01-14', '2027-01-21').endDate).toBe('2027-02-04');
+  });
+
+  it('keeps the number of games when the start passes the end date', () => {
+    expect(moveRecurrenceStart(recurrence, '2027-01-14', '2027-03-04').endDate).toBe('2027-03-25');
   });
 });

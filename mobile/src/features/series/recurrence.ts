@@ -32,6 +32,17 @@ export function countOccurrences(
   return Math.max(0, Math.floor(countDaysBetween(startDate, endDate) / (7 * intervalWeeks)) + 1);
 }
 
+/** Moves the end date along with the start when the new start would leave the series no game. */
+export function moveRecurrenceStart(
+  recurrence: Recurrence,
+  fromDate: LocalDate,
+  toDate: LocalDate,
+): Recurrence {
+  const { endDate } = recurrence;
+  if (endDate === null || endDate >= toDate) return recurrence;
+  return { ...recurrence, endDate: addDays(endDate, countDaysBetween(fromDate, toDate)) };
+}
+
 /** `'Toda quinta'` or `'Quinta, quinzenal'` */
 export function formatFrequency(date: LocalDate, intervalWeeks: number): string {
   const weekday = getWeekday(date);

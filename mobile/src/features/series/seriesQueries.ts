@@ -1,8 +1,9 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
-import { useApi } from '@/api';
+import { assertStoredFields, useApi, useCreateResource } from '@/api';
 import type { ApiSchema, CreateCustomerRequest } from '@/api/types';
 import { useServerQuery, useWrite } from '@/sync';
+import { toInterval } from '@/utils/interval';
 import type { LocalDate } from '@/utils/time';
 
 import { useToday } from '@/features/calendar/useToday';
@@ -56,12 +57,35 @@ interface CreateSeriesVariables {
   newCustomer?: CreateCustomerRequest | null;
 }
 
+function toComparedFields(series: CreateSeriesVariables['body']): object {
+  const { courtId, customerId, sport, intervalWeeks, endDate, note } = series;
+  const priceCents = series.priceCents ?? series.expectedPriceCents;
+  return {
+    ...toInterval(series),
+    courtId,
+    customerId,
+    sport,
+    intervalWeeks,
+    endDate,
+    note,
+    priceCents,
+  };
+}
+
 export function useCreateSeries(): SeriesMutation<CreateSeriesVariables> {
   const api = useApi();
+  const createResource = useCreateResource();
   return useWrite({
     mutationFn: async ({ body, newCustomer }: CreateSeriesVariables) => {
       if (newCustomer) await api.post('/customers', { body: newCustomer });
-      return api.post('/booking-series', { body });
+      return createResource({
+        id: body.id,
+        create: () => api.post('/booking-series', { body }),
+        reconcile: (stored) => {
+          assertStoredFields(toComparedFields(stored), toComparedFields(body));
+          return stored;
+        },
+      });
     },
   });
 }

@@ -61,6 +61,16 @@ describe('buildMonthStatement', () => {
     ]);
   });
 
+  it('states the calendar date of a game after midnight', () => {
+    const bookings = [
+      buildGame(14, { startsAt: '2027-01-15T03:30:00Z', endsAt: '2027-01-15T04:30:00Z' }),
+    ];
+
+    const text = buildMonthStatement({ ...input, detail: { ...input.detail, bookings } });
+
+    expect(text).toContain('15/01 · 00:30–01:30');
+  });
+
   it('asks for no payment when the month is settled', () => {
     const text = buildMonthStatement({ ...input, detail: { ...input.detail, balanceCents: 0 } });
 

@@ -1,6 +1,7 @@
 import type { ApiSchema, Booking, Facility } from '@/api/types';
 import { getGreeting } from '@/features/messages/bookingMessages';
 import { t } from '@/i18n';
+import { joinLines, joinParagraphs } from '@/utils/messageText';
 import { formatMoney } from '@/utils/money';
 import {
   formatDate,
@@ -9,6 +10,7 @@ import {
   formatTimeRange,
   type LocalDate,
   toEpochMs,
+  toLocalDate,
 } from '@/utils/time';
 
 /** Explains what ending a series does, from `fromBooking` or else from now. */
@@ -53,7 +55,7 @@ export function buildMonthStatement({
     .filter((booking) => booking.status !== 'cancelled')
     .map((booking) =>
       [
-        formatDayMonth(booking.businessDate),
+        formatDayMonth(toLocalDate(booking.startsAt, facility.timezone)),
         formatTimeRange(booking.startsAt, booking.endsAt, facility.timezone),
         formatMoney(booking.priceCents),
         ...(booking.paid ? [t('series:statement.paid')] : []),
@@ -68,7 +70,9 @@ export function buildMonthStatement({
     totals.push(t('series:statement.balance', { amount: formatMoney(detail.balanceCents) }));
     if (facility.pixKey) totals.push(t('series:statement.pixKey', { pixKey: facility.pixKey }));
   }
-  return [[getGreeting(customerName), heading], games, totals]
-    .map((lines) => lines.join('\n'))
-    .join('\n\n');
+  return joinParagraphs(
+    joinLines(getGreeting(customerName), heading),
+    joinLines(...games),
+    joinLines(...totals),
+  );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useApi } from '@/api';
+import { useApi, useRequestId } from '@/api';
 import type { ApiSchema, Booking, CreateCustomerRequest } from '@/api/types';
 import { OptionSheet, useToast } from '@/components';
 
@@ -9,7 +9,6 @@ import { ConflictSheet, type SeriesConflicts } from './ConflictSheet';
 import { useCreateSeries, useUpdateSeries } from './seriesQueries';
 import type { SeriesScope } from './SeriesScopeField';
 import { usePrompt } from './usePrompt';
-import { useRequestId } from './useRequestId';
 
 type SaveOutcome = 'saved' | 'dismissed';
 type SeriesChanges = Omit<

@@ -2,18 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isConnectionError, useApi } from '@/api';
+import { useApi } from '@/api';
 import type { ApiSchema } from '@/api/types';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  ListGroup,
-  ListSkeleton,
-  Screen,
-  Section,
-} from '@/components';
+import { Button, EmptyState, ListGroup, Screen, Section } from '@/components';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/features/connection/QueryPlaceholder';
 import { useServerQuery } from '@/sync';
 
 import { StaffMemberRow } from './StaffMemberRow';
@@ -31,12 +24,7 @@ export function StaffScreen(): ReactElement {
   });
 
   function renderContent(): ReactElement {
-    if (!members)
-      return error ? (
-        <ErrorState offline={isConnectionError(error)} onRetry={refetch} />
-      ) : (
-        <ListSkeleton rowCount={3} />
-      );
+    if (!members) return <QueryPlaceholder query={{ error, refetch }} />;
     return (
       <>
         <StaffSection

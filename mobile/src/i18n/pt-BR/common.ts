@@ -3,7 +3,6 @@ export default {
   back: 'Voltar',
   cancel: 'Cancelar',
   close: 'Fechar',
-  confirm: 'Confirmar',
   delete: 'Excluir',
   edit: 'Editar',
   retry: 'Tentar de novo',

@@ -67,8 +67,6 @@ export default {
   validation: {
     nameRequired: 'Digite o nome.',
     nameTooShort: 'O nome precisa de pelo menos 2 letras.',
-    tooLong: 'Use no máximo {{max}} caracteres.',
-    invalidEmail: 'Confira o e-mail. Exemplo: nome@exemplo.com.br',
     phone: {
       required: 'Digite o telefone com DDD.',
       invalid_phone: 'Confira o telefone. Exemplo: (11) 98765-4321',

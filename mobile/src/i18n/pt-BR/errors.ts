@@ -6,6 +6,8 @@ export default {
     offline: 'Você está sem internet. Esta ação precisa de conexão.',
     unreachable: 'O servidor não respondeu. Confira a conexão e tente de novo.',
     booking_being_sent: 'Esta reserva já está sendo enviada. Aguarde a confirmação.',
+    saved_without_changes:
+      'A primeira tentativa já tinha sido salva, sem as últimas mudanças. Confira na agenda.',
     unauthenticated: 'Sua sessão expirou. Entre de novo.',
     invalid_code: 'Código incorreto ou vencido. Confira o e-mail ou peça outro.',
     forbidden: 'Só o responsável pelo espaço pode fazer isso.',

@@ -36,7 +36,7 @@ export default {
     openSystemSettings: 'Abrir ajustes',
   },
   settings: {
-    title: 'Notificações',
+    title: 'Avisos e lembretes',
     typesTitle: 'Receber avisos de',
     newBooking: 'Novas reservas',
     newBookingHint: 'Quando alguém da equipe marca um horário',

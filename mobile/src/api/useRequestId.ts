@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { createId } from '@/api';
+import { createId } from './createId';
 
 /**
  * Returns a function that gives the same id while it receives equal `fields`, so that the server
