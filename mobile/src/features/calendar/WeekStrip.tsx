@@ -164,7 +164,7 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.4 },
   shareBar: { width: 26, height: 4, marginVertical: 1 },
   track: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.border },
-  selectedTrack: { backgroundColor: colors.primaryBright },
+  selectedTrack: { backgroundColor: 'rgba(255, 255, 255, 0.35)' },
   fill: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.primaryBright },
   selectedFill: { backgroundColor: colors.textInverse },
 });

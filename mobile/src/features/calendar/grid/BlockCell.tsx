@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { type ReactElement, useId } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Pattern, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import type { Block } from '@/api/types';
 import { Touchable } from '@/components';
@@ -15,6 +15,7 @@ import { CellText } from './CellText';
 import { shortenWords } from './shortenWords';
 
 const STRIPE_WIDTH = 6;
+const STRIPE_SPACING = 17;
 const MAX_REASON_LINES = 4;
 
 interface BlockCellProps extends CellProps {
@@ -51,7 +52,7 @@ export function BlockCell({
       onPress={openEditor}
       style={[cellStyles.cell, styles.block, frame]}
     >
-      <Stripes />
+      <Stripes width={layout.columnWidth} height={frame.height} />
       {block.reason ? (
         <CellText
           isTitle
@@ -66,21 +67,19 @@ export function BlockCell({
   );
 }
 
-function Stripes(): ReactElement {
-  const patternId = useId();
+/** Diagonal lines. They are one path, because iOS ignores a pattern's `patternTransform`. */
+function Stripes({ width, height }: { width: number; height: number }): ReactElement {
+  const stripeCount = Math.ceil((width + height) / STRIPE_SPACING) + 1;
+  const run = width + 2 * STRIPE_WIDTH;
+  const path = Array.from(
+    { length: stripeCount },
+    (_, index) => `M${-STRIPE_WIDTH} ${index * STRIPE_SPACING}l${run} ${-run}`,
+  ).join('');
+
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
-        <Pattern
-          id={patternId}
-          width={2 * STRIPE_WIDTH}
-          height={2 * STRIPE_WIDTH}
-          patternUnits="userSpaceOnUse"
-          patternTransform="rotate(45)"
-        >
-          <Rect width={STRIPE_WIDTH} height={2 * STRIPE_WIDTH} fill={colors.border} />
-        </Pattern>
-        <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
+      <Svg width={width} height={height}>
+        <Path d={path} stroke={colors.border} strokeWidth={STRIPE_WIDTH} />
       </Svg>
     </View>
   );

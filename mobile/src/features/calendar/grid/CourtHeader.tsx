@@ -64,6 +64,7 @@ const CourtTitle = memo(function CourtTitle({ court, width }: CourtTitleProps): 
         align="center"
         numberOfLines={1}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.sports}
       >
         {isActive ? sportsText : t('inactiveCourt')}
       </Text>
@@ -75,6 +76,7 @@ const styles = StyleSheet.create({
   header: { borderBottomWidth: 2, borderBottomColor: colors.primary },
   viewport: { overflow: 'hidden' },
   courts: { flexDirection: 'row' },
-  court: { justifyContent: 'center', paddingVertical: 7, paddingHorizontal: spacing.xxs, gap: 1 },
+  court: { justifyContent: 'center', paddingVertical: 7, paddingHorizontal: spacing.xs, gap: 1 },
   name: { lineHeight: 16 },
+  sports: { fontSize: 10.5, letterSpacing: -0.1 },
 });

@@ -15,6 +15,9 @@ const HINT = t('calendar:freeSlotHint');
 const LABEL_PREFIX = t('calendar:freeSlot');
 const ACCESSIBILITY_ACTIONS = [{ name: 'block', label: t('blocks:blockAction') }];
 
+/** A touch that becomes a scroll within this time does not highlight the slot. */
+const PRESS_DELAY_MS = 80;
+
 interface FreeSlotCellProps extends CellProps {
   slot: Interval;
   onBlock: (courtId: string, slot: Interval) => void;
@@ -35,6 +38,7 @@ export function FreeSlotCell({
       accessibilityHint={HINT}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={blockSlot}
+      unstable_pressDelay={PRESS_DELAY_MS}
       onLongPress={blockSlot}
       onPress={() =>
         router.push({

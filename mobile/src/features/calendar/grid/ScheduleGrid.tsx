@@ -119,6 +119,8 @@ export function ScheduleGrid({
             initialNumToRender={4}
             maxToRenderPerBatch={2}
             windowSize={3}
+            // Android's default detaches off-screen columns, which hides them from TalkBack.
+            removeClippedSubviews={false}
             scrollEnabled={layout.isScrollable}
             snapToInterval={layout.columnWidth}
             decelerationRate="fast"

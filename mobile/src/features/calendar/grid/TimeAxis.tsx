@@ -9,7 +9,8 @@ import { formatTime, getMinuteOfDay, type LocalDate, MINUTE_MS } from '@/utils/t
 
 import { getFrame, getOffset, type GridLayout } from './gridLayout';
 
-const LABEL_HEIGHT = 18;
+/** Holds one line at the largest font scale. */
+const LABEL_HEIGHT = 20;
 
 interface TimeAxisProps {
   facility: Facility;
