@@ -18,8 +18,13 @@ export function Overlay({
 }: OverlayProps): ReactElement {
   useEffect(() => Keyboard.dismiss(), []);
 
+  // A collapsable view would have no native view to receive the escape gesture.
   const content = (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill} onAccessibilityEscape={onRequestClose}>
+    <GestureHandlerRootView
+      collapsable={false}
+      style={StyleSheet.absoluteFill}
+      onAccessibilityEscape={onRequestClose}
+    >
       {children}
     </GestureHandlerRootView>
   );

@@ -68,7 +68,11 @@ function MountedSheet({ isOpen, onClose, title, children, footer }: SheetProps):
 
   return (
     <Overlay aria-label={title} onRequestClose={onClose}>
-      <View aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>
+      <View
+        collapsable={false}
+        aria-hidden={!isOpen}
+        style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+      >
         <Backdrop animatedIndex={animatedIndex} onPress={onClose} />
         <BottomSheet
           ref={sheetRef}
