@@ -84,3 +84,26 @@ test('a balance from months ago is still collected', async ({ page, owner, signI
 
   await expect(page.getByText('Ninguém devendo')).toBeVisible();
 });
+
+test('the tasks are still listed after a restart while the server is unreachable', async ({
+  context,
+  page,
+  owner,
+  server,
+  signIn,
+}) => {
+  const readStoredCache = () => page.evaluate(() => localStorage.getItem('quadrario.data.cache.0'));
+  const arena = await createPricedArena(owner);
+  await owner.createBooking({ ...arena, start: '20:00', end: '21:00', status: 'pending' });
+  await signIn(owner.email);
+  await openTasks(page, 'Confirmar · 1');
+  // Any change makes the app write its cache again, now with the tasks in it.
+  const previousCache = await readStoredCache();
+  await owner.createBooking({ ...arena, start: '09:00', end: '10:00', status: 'confirmed' });
+  await expect.poll(readStoredCache, { timeout: 15_000 }).not.toBe(previousCache);
+  await context.route(`${server.url}/**`, (route) => route.abort());
+
+  await page.reload();
+
+  await expect(page.getByRole('group', { name: /^Ana Lima/ })).toHaveText(/20:00–21:00/);
+});

@@ -11,6 +11,11 @@ setUpTests();
 // TanStack Query notifies components from a timer, outside any `act` of the test.
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
+// So does FlashList, from the animation frame after its first layout.
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  requestFrame((time) => void act(() => void callback(time)));
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),

@@ -25,7 +25,7 @@ import { useFacilityConfig } from '@/sync';
 import { toInterval } from '@/utils/interval';
 
 import { groupNotices } from './closureNotices';
-import { formatClosurePeriod, getClosureStatus } from './closurePeriod';
+import { formatClosurePeriod, getClosureStatus, isClosureCurrent } from './closurePeriod';
 import { useClosureDetail, useLiftClosure } from './closureQueries';
 import { ClosureStatusBadge } from './ClosureStatusBadge';
 import { formatCourtNames } from './courtNames';
@@ -34,7 +34,8 @@ import { CustomerNoticeCard } from './CustomerNoticeCard';
 export function ClosureDetailScreen(): ReactElement {
   const { t } = useTranslation('closures');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data, error, refetch } = useClosureDetail(id);
+  const { data, dataUpdatedAt, error, refetch } = useClosureDetail(id);
+  const now = useNow();
   const confirm = useConfirm();
   const showToast = useToast();
   const liftClosure = useLiftClosure();
@@ -67,10 +68,10 @@ export function ClosureDetailScreen(): ReactElement {
   return (
     <Screen
       title={t('detail.title')}
-      banner={<ConnectionBanner />}
+      banner={<ConnectionBanner loadedAt={dataUpdatedAt} />}
       onRefresh={refetch}
       footer={
-        data?.closure.liftedAt === null ? (
+        data && isClosureCurrent(data.closure, now) ? (
           <Button
             variant="tinted"
             icon="sunny-outline"

@@ -10,7 +10,7 @@ import { useNow } from '@/services';
 import { useFacilityConfig } from '@/sync';
 import { toInterval } from '@/utils/interval';
 
-import { formatClosurePeriod, getClosureStatus } from './closurePeriod';
+import { formatClosurePeriod, getClosureStatus, isClosureCurrent } from './closurePeriod';
 import { useClosures } from './closureQueries';
 import { ClosureStatusBadge } from './ClosureStatusBadge';
 import { formatCourtNames } from './courtNames';
@@ -20,9 +20,8 @@ type CourtClosure = ApiSchema<'CourtClosure'>;
 export function ClosureListScreen(): ReactElement {
   const { t } = useTranslation('closures');
   const now = useNow();
-  const { data: closures, error, refetch } = useClosures();
-  const isCurrent = (closure: CourtClosure): boolean =>
-    ['scheduled', 'active'].includes(getClosureStatus(closure, now));
+  const { data: closures, dataUpdatedAt, error, refetch } = useClosures();
+  const isCurrent = (closure: CourtClosure): boolean => isClosureCurrent(closure, now);
 
   function renderContent(): ReactElement {
     if (!closures) return <QueryPlaceholder query={{ error, refetch }} />;
@@ -48,7 +47,7 @@ export function ClosureListScreen(): ReactElement {
   return (
     <Screen
       title={t('title')}
-      banner={<ConnectionBanner />}
+      banner={<ConnectionBanner loadedAt={dataUpdatedAt} />}
       onRefresh={refetch}
       footer={
         <Button

@@ -1,3 +1,4 @@
+import type { ApiSchema } from '@/api/types';
 import { t } from '@/i18n';
 import { createInterval, type Interval, toInterval } from '@/utils/interval';
 import { type FacilityHours, getBusinessDate, getOpenInterval } from '@/utils/openingHours';
@@ -62,14 +63,18 @@ export function validatePeriod({ start, end }: Interval): string | undefined {
   return undefined;
 }
 
-export function getClosureStatus(
-  closure: { startsAt: string; endsAt: string; liftedAt: string | null },
-  now: Instant,
-): ClosureStatus {
+type ClosureTimes = Pick<ApiSchema<'CourtClosure'>, 'startsAt' | 'endsAt' | 'liftedAt'>;
+
+export function getClosureStatus(closure: ClosureTimes, now: Instant): ClosureStatus {
   const { start, end } = toInterval(closure);
   if (closure.liftedAt) return 'lifted';
   if (toEpochMs(now) < start) return 'scheduled';
   return toEpochMs(now) < end ? 'active' : 'ended';
+}
+
+/** A current closure still blocks time to come, so it can be lifted. */
+export function isClosureCurrent(closure: ClosureTimes, now: Instant): boolean {
+  return ['scheduled', 'active'].includes(getClosureStatus(closure, now));
 }
 
 /** `'Qua, 13/01/2027 · 18:00–23:00'`, or both dates when the period lasts a day or more. */

@@ -34,6 +34,14 @@ it('adds the date when the last sync was on another day', async () => {
   expect(screen.getByText(/Atualizado em 13\/01 às 07:00/)).toBeOnTheScreen();
 });
 
+it('shows when an on-demand result was loaded, if that was before the last sync', async () => {
+  await renderScreen(<ConnectionBanner loadedAt={Date.parse('2027-01-11T21:30:00Z')} />, {
+    isOffline: true,
+  });
+
+  expect(screen.getByText(/Atualizado em 11\/01 às 18:30/)).toBeOnTheScreen();
+});
+
 it('disappears on reconnection', async () => {
   const { services } = await renderScreen(<ConnectionBanner />, { isOffline: true });
 

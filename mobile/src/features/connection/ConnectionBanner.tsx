@@ -6,24 +6,27 @@ import { useNow } from '@/services';
 import { useConnectionStatus, useOptionalFacilityConfig, useQueuedBookings } from '@/sync';
 import { formatDayMonth, formatTime, toLocalDate } from '@/utils/time';
 
-function describeLastSync(lastSyncedAt: string, now: Date, timezone: string): string {
-  const date = toLocalDate(lastSyncedAt, timezone);
-  const time = formatTime(lastSyncedAt, timezone);
+import { useStaleDataTime } from './useStaleDataTime';
+
+function describeUpdateTime(updatedAt: number, now: Date, timezone: string): string {
+  const date = toLocalDate(updatedAt, timezone);
+  const time = formatTime(updatedAt, timezone);
   return date === toLocalDate(now, timezone)
     ? t('sync:updatedToday', { time })
     : t('sync:updatedEarlier', { date: formatDayMonth(date), time });
 }
 
 /** Says how old the data is while the device is offline or the server does not answer. */
-export function ConnectionBanner(): ReactElement | null {
-  const { status, lastSyncedAt } = useConnectionStatus();
+export function ConnectionBanner({ loadedAt }: { loadedAt?: number }): ReactElement | null {
+  const { status } = useConnectionStatus();
+  const updatedAt = useStaleDataTime(loadedAt);
   const timezone = useOptionalFacilityConfig()?.facility.timezone;
   const unsentCount = useQueuedBookings().filter((entry) => entry.status !== 'rejected').length;
   const now = useNow();
   if (status === 'online') return null;
 
   const details = [
-    lastSyncedAt && timezone && describeLastSync(lastSyncedAt, now, timezone),
+    updatedAt && timezone && describeUpdateTime(updatedAt, now, timezone),
     unsentCount > 0 && t('sync:queuedCount', { count: unsentCount }),
   ];
   return (

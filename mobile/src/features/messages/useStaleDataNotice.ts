@@ -1,13 +1,14 @@
+import { useStaleDataTime } from '@/features/connection/useStaleDataTime';
 import { t } from '@/i18n';
-import { useConnectionStatus, useFacilityConfig } from '@/sync';
+import { useFacilityConfig } from '@/sync';
 import { formatDateTime } from '@/utils/time';
 
-/** Returns the line that states the last sync time in a message written offline, else null. */
-export function useStaleDataNotice(): string | null {
-  const { isOnline, lastSyncedAt } = useConnectionStatus();
+/** Returns the line that states the data's age in a message written offline, else null. */
+export function useStaleDataNotice(loadedAt?: number): string | null {
+  const updatedAt = useStaleDataTime(loadedAt);
   const { facility } = useFacilityConfig();
-  if (isOnline || lastSyncedAt === null) return null;
+  if (updatedAt === null) return null;
   return t('messages:text.staleData', {
-    dateTime: formatDateTime(lastSyncedAt, facility.timezone),
+    dateTime: formatDateTime(updatedAt, facility.timezone),
   });
 }

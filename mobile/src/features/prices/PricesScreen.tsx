@@ -26,7 +26,7 @@ export function PricesScreen(): ReactElement {
   return (
     <Screen
       title={t('title')}
-      banner={<ConnectionBanner />}
+      banner={<ConnectionBanner loadedAt={query.dataUpdatedAt} />}
       footer={groups.length > 0 && <Button {...addAction} />}
       onRefresh={query.refetch}
     >

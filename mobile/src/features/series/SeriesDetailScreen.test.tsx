@@ -1,6 +1,6 @@
 import { buildBooking } from '@test/builders';
 import { createProblem, type RenderOptions, renderScreen } from '@test/render';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { ApiSchema } from '@/api/types';
 
@@ -63,6 +63,18 @@ describe('SeriesDetailScreen', () => {
 
     expect(await screen.findByText('Qua, 20/01/2027')).toBeOnTheScreen();
     expect(screen.queryByText('Qua, 03/02/2027')).toBeNull();
+  });
+
+  it('states the age of a statement that is sent offline', async () => {
+    const { services } = await renderDetail({});
+    const button = await screen.findByRole('button', { name: 'Enviar o resumo do mês' });
+    await act(async () => services.network.emit(false));
+
+    await userEvent.press(button);
+
+    expect(services.urlOpener.openUrl).toHaveBeenCalledWith(
+      expect.stringContaining(encodeURIComponent('Informações atualizadas em')),
+    );
   });
 
   it('says that the balance changed when another device received part of it', async () => {

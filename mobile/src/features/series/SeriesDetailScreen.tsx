@@ -7,7 +7,9 @@ import type { ApiSchema } from '@/api/types';
 import { Button, Column, ErrorState, ListSkeleton, Screen, Skeleton } from '@/components';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { useMessaging } from '@/features/messages/useMessaging';
+import { useStaleDataNotice } from '@/features/messages/useStaleDataNotice';
 import { useCustomer, useFacilityConfig } from '@/sync';
+import { joinParagraphs } from '@/utils/messageText';
 import { formatMoney } from '@/utils/money';
 import { getMonthStart, isLocalDate, type LocalDate } from '@/utils/time';
 
@@ -30,7 +32,7 @@ export function SeriesDetailScreen(): ReactElement {
   // The header does not depend on the month, so it stays while another month loads.
   const [initialMonth] = useState(month);
   const initialDetail = useSeriesDetail(params.id, initialMonth).data;
-  const { data: monthDetail, error, refetch } = useSeriesDetail(params.id, month);
+  const { data: monthDetail, dataUpdatedAt, error, refetch } = useSeriesDetail(params.id, month);
   const detail = monthDetail ?? initialDetail;
   const payment = useMonthPayment(month);
 
@@ -50,7 +52,7 @@ export function SeriesDetailScreen(): ReactElement {
   return (
     <Screen
       title={t('detailTitle')}
-      banner={<ConnectionBanner />}
+      banner={<ConnectionBanner loadedAt={dataUpdatedAt} />}
       onRefresh={refetch}
       footer={
         monthDetail && monthDetail.balanceCents > 0 ? (
@@ -69,7 +71,7 @@ export function SeriesDetailScreen(): ReactElement {
         {renderGames()}
       </Column>
       {monthDetail && monthDetail.gameCount > 0 && (
-        <StatementButton detail={monthDetail} month={month} />
+        <StatementButton detail={monthDetail} month={month} loadedAt={dataUpdatedAt} />
       )}
       {detail?.nextBooking && <SeriesActions detail={detail} nextBooking={detail.nextBooking} />}
       {payment.sheet}
@@ -77,17 +79,18 @@ export function SeriesDetailScreen(): ReactElement {
   );
 }
 
-function StatementButton({
-  detail,
-  month,
-}: {
+interface StatementButtonProps {
   detail: ApiSchema<'SeriesDetail'>;
   month: LocalDate;
-}): ReactElement | null {
+  loadedAt: number;
+}
+
+function StatementButton({ detail, month, loadedAt }: StatementButtonProps): ReactElement | null {
   const { t } = useTranslation('series');
   const { facility } = useFacilityConfig();
   const customer = useCustomer(detail.series.customerId);
   const { openWhatsApp } = useMessaging();
+  const staleDataNotice = useStaleDataNotice(loadedAt);
   if (!customer) return null;
 
   return (
@@ -98,7 +101,10 @@ function StatementButton({
       onPress={() =>
         openWhatsApp(
           customer.phone,
-          buildMonthStatement({ facility, customerName: customer.name, month, detail }),
+          joinParagraphs(
+            buildMonthStatement({ facility, customerName: customer.name, month, detail }),
+            staleDataNotice,
+          ),
         )
       }
     />

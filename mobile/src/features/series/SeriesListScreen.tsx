@@ -35,7 +35,7 @@ function openSeriesEditor(): void {
 export function SeriesListScreen(): ReactElement {
   const { t } = useTranslation('series');
   const [month, setMonth] = useState(getMonthStart(useToday()));
-  const { data: summaries, error, refetch } = useSeriesList(month);
+  const { data: summaries, dataUpdatedAt, error, refetch } = useSeriesList(month);
   const refreshControl = useRefreshControl(refetch);
   const payment = useMonthPayment(month);
 
@@ -56,7 +56,7 @@ export function SeriesListScreen(): ReactElement {
       title={t('title')}
       scrollable={false}
       padded={false}
-      banner={<ConnectionBanner />}
+      banner={<ConnectionBanner loadedAt={dataUpdatedAt} />}
       footer={<Button icon="add" label={t('list.add')} onPress={openSeriesEditor} />}
     >
       <FlashList

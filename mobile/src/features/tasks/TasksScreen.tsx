@@ -29,7 +29,7 @@ export function TasksScreen(): ReactElement {
       title={t('title')}
       navigation="none"
       actions={<NotificationBell />}
-      banner={<ConnectionBanner />}
+      banner={<ConnectionBanner loadedAt={query.dataUpdatedAt} />}
       scrollable={false}
       padded={false}
     >

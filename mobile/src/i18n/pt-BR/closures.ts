@@ -71,7 +71,8 @@ export default {
     notifyAgain: '{{name}} já recebeu o aviso. Enviar de novo',
     lift: 'Reabrir quadras',
     liftTitle: 'Reabrir as quadras?',
-    liftMessage: 'Os horários bloqueados ficam livres de novo. As reservas canceladas não voltam.',
+    liftMessage:
+      'Os horários daqui em diante ficam livres de novo. As reservas canceladas não voltam.',
     liftConfirm: 'Reabrir',
     lifted: 'Quadras reabertas',
   },
