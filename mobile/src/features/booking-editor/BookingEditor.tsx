@@ -48,6 +48,7 @@ export function BookingEditor({
         slot={slot}
         onCancel={isChangingCustomer ? () => setIsChangingCustomer(false) : undefined}
         onDirtyChange={setIsQuickAddDirty}
+        isDirty={isQuickAddDirty}
         onSelect={(customer) => {
           editor.selectCustomer(customer);
           setIsChangingCustomer(false);

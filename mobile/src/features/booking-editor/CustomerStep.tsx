@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { createId } from '@/api';
 import type { CreateCustomerRequest, Customer } from '@/api/types';
-import { Banner, Button, Screen, SearchField, Section } from '@/components';
+import { Banner, Button, Screen, SearchField, Section, useConfirmDiscard } from '@/components';
 import { spacing } from '@/constants/theme';
 import { useCourtName } from '@/features/bookings/useCourtName';
 import { CustomerQuickAdd } from '@/features/customers/CustomerQuickAdd';
@@ -22,6 +22,7 @@ interface CustomerStepProps {
   onAdd: (customer: CreateCustomerRequest) => void;
   /** Reports whether the quick-add form holds typed text. */
   onDirtyChange: (isDirty: boolean) => void;
+  isDirty: boolean;
   /** Returns to the form. Without it, the header's button closes the editor. */
   onCancel?: () => void;
 }
@@ -33,6 +34,7 @@ export function CustomerStep({
   onSelect,
   onAdd,
   onDirtyChange,
+  isDirty,
   onCancel,
 }: CustomerStepProps): ReactElement {
   const { t } = useTranslation('bookingEditor');
@@ -41,6 +43,11 @@ export function CustomerStep({
   const hasCustomers = useCustomers().length > 0;
   const [query, setQuery] = useState('');
   const [isAdding, setIsAdding] = useState(!hasCustomers);
+  const confirmDiscard = useConfirmDiscard();
+
+  async function leaveQuickAdd(leave: () => void): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) leave();
+  }
 
   function openBlockEditor(): void {
     const startsAt = slot.start === null ? undefined : toIsoString(slot.start);
@@ -50,7 +57,7 @@ export function CustomerStep({
   const screenProps = {
     title,
     navigation: onCancel ? 'back' : 'close',
-    onNavigateBack: onCancel,
+    onNavigateBack: onCancel && (() => leaveQuickAdd(onCancel)),
     actions: !onCancel && (
       <Button
         variant="text"
@@ -86,7 +93,7 @@ export function CustomerStep({
             variant="text"
             icon="search"
             label={t('customer.backToSearch')}
-            onPress={() => setIsAdding(false)}
+            onPress={() => leaveQuickAdd(() => setIsAdding(false))}
           />
         )}
       </Screen>

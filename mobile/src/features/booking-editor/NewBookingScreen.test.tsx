@@ -106,6 +106,17 @@ describe('slot', () => {
   });
 });
 
+it('asks before leaving a half-typed customer for the search', async () => {
+  await renderEditor({ params: SLOT_PARAMS });
+  await pressButton('Novo cliente');
+  await userEvent.paste(screen.getByLabelText('Nome'), 'Bia Souza');
+
+  await pressButton('Buscar um cliente cadastrado');
+  await pressButton('Continuar editando');
+
+  expect(screen.getByLabelText('Nome')).toHaveDisplayValue('Bia Souza');
+});
+
 describe('price', () => {
   it('breaks the price down where the hourly rate changes', async () => {
     const price = { courtId: 'court-1', sport: 'beach_tennis' };
