@@ -151,6 +151,9 @@ CREATE INDEX bookings_to_complete ON bookings (facility_id, starts_at, id) INCLU
     WHERE status = 'confirmed';
 CREATE INDEX bookings_to_collect ON bookings (facility_id, starts_at, id)
     WHERE status = 'completed' AND NOT paid;
+-- Nearly all completed bookings are paid. Taking the columns as independent, the planner would
+-- expect a tenth of the history to be waiting for collection.
+CREATE STATISTICS bookings_status_and_paid (mcv) ON status, paid FROM bookings;
 
 -- `change` holds ids, instants and amounts but no typed text, so erasing a customer leaves it.
 CREATE TABLE booking_history (
