@@ -34,7 +34,7 @@ test('the warning names the hours without a price and opens a rule that covers t
   await owner.createPriceRule({ start: '08:00', end: '18:00' });
   await signIn(owner.email);
   await openMoreItem(page, 'Preços');
-  await expect(page.getByText('Todas as quadras · todos os dias, 18:00–22:00')).toBeVisible();
+  await expect(page.getByText('Todas as quadras · todos os dias 18:00–22:00')).toBeVisible();
 
   await getButton(page, 'Definir').click();
   await page.getByRole('textbox', PRICE_FIELD).fill('120');
