@@ -11,7 +11,8 @@ interface DateTimeFieldsProps {
 /** A date and a time, side by side. */
 export function DateTimeFields({ date, time }: DateTimeFieldsProps): ReactElement {
   return (
-    <Row align="flex-start">
+    // Keeps the boxes level under a label that wraps, and above an error message.
+    <Row align={date.error ? 'flex-start' : 'flex-end'}>
       <Column flex={3}>
         <DateField {...date} />
       </Column>

@@ -1,5 +1,6 @@
 import type { Href } from 'expo-router';
 
+import { useUpcomingBookings } from '@/features/notifications/useUpcomingBookings';
 import { useCustomers, useFacilityConfig } from '@/sync';
 
 export interface FirstStep {
@@ -12,6 +13,8 @@ export interface FirstStep {
 export function useFirstSteps(): FirstStep[] {
   const { courts, priceIntervals } = useFacilityConfig();
   const customers = useCustomers();
+  // `bookingCount` leaves out the future games of a series.
+  const hasUpcomingBooking = useUpcomingBookings().length > 0;
   return [
     { id: 'facility', href: '/settings/facility', isDone: true },
     { id: 'court', href: '/courts', isDone: courts.some((court) => court.active) },
@@ -19,7 +22,7 @@ export function useFirstSteps(): FirstStep[] {
     {
       id: 'booking',
       href: '/bookings/new',
-      isDone: customers.some((customer) => customer.bookingCount > 0),
+      isDone: hasUpcomingBooking || customers.some((customer) => customer.bookingCount > 0),
     },
   ];
 }

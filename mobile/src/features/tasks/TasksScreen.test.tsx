@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { syncApp } from '@test/syncState';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildBooking, buildCustomer, TODAY } from '@test/builders';
 import { renderScreen } from '@test/render';
@@ -39,6 +40,39 @@ describe('TasksScreen', () => {
     expect(server.getRequests('POST /booking-tasks/complete')).toMatchObject([
       { body: { bookingIds: ['a', 'b', 'c'] } },
     ]);
+  });
+
+  describe('before the user picks a list', () => {
+    function respondWithCounts(taskCounts: typeof counts) {
+      return () => ({ bookings: [], nextCursor: null, counts: taskCounts });
+    }
+
+    function renderWithTasksToComplete() {
+      const handlers = {
+        'GET /booking-tasks': respondWithCounts({ confirm: 0, complete: 2, collect: 1 }),
+      };
+      return renderScreen(<TasksScreen />, { handlers });
+    }
+
+    it('opens the first one that has tasks', async () => {
+      await renderWithTasksToComplete();
+
+      expect(await screen.findByRole('tab', { name: 'Concluir · 2' })).toBeSelected();
+    });
+
+    it('stays on it once it is empty', async () => {
+      const app = await renderWithTasksToComplete();
+      await screen.findByRole('tab', { name: 'Concluir · 2' });
+      app.server.on(
+        'GET /booking-tasks',
+        respondWithCounts({ confirm: 0, complete: 0, collect: 3 }),
+      );
+      app.backend.putRow('booking', buildBooking());
+
+      await act(() => syncApp(app));
+
+      expect(await screen.findByRole('tab', { name: 'Concluir' })).toBeSelected();
+    });
   });
 
   it('does not look empty while offline', async () => {

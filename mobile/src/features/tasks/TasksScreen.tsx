@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,14 +10,17 @@ import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { PaymentMethodChip } from '@/features/payments/PaymentMethodChip';
 
 import { TaskList } from './TaskList';
-import { parseTaskType, TASK_TYPES } from './taskRows';
+import { TASK_TYPES } from './taskRows';
+import { useSelectedTaskType } from './useSelectedTaskType';
 import { useTaskQueries } from './useTasks';
 
 export function TasksScreen(): ReactElement {
   const { t } = useTranslation('tasks');
-  const type = parseTaskType(useLocalSearchParams<{ type?: string }>().type);
-  const query = useTaskQueries()[type];
-  const counts = query.data?.pages[0]?.counts;
+  const queries = useTaskQueries();
+  // Every list's response has the counts of all three.
+  const type = useSelectedTaskType(queries.confirm);
+  const query = queries[type];
+  const counts = (query.data ?? queries.confirm.data)?.pages[0]?.counts;
   const options = TASK_TYPES.map((value) => {
     const label = t(`types.${value}`);
     const total = counts?.[value];

@@ -9,10 +9,6 @@ export type TaskRow =
   | { type: 'day'; key: string; date: LocalDate; hasSeveralTasks: boolean }
   | { type: 'booking'; key: string; booking: Booking };
 
-export function parseTaskType(value: string | undefined): TaskType {
-  return TASK_TYPES.find((type) => type === value) ?? 'confirm';
-}
-
 /** Puts a heading before the bookings of each business date, keeping the order of `bookings`. */
 export function buildTaskRows(bookings: readonly Booking[]): TaskRow[] {
   return bookings.flatMap((booking, index): TaskRow[] => {
