@@ -27,6 +27,9 @@ interface CachePersisterOptions {
 /** Writes the cache and its checkpoint to disk as one value, at most once per throttle interval. */
 export class CachePersister {
   private timer: ReturnType<typeof setTimeout> | null = null;
+  private hasUnsavedChanges = false;
+  /** The sync time advances with every heartbeat, so it alone schedules no write. */
+  private savedSyncTime: string | null = null;
 
   constructor(private readonly options: CachePersisterOptions) {
     options.cache.subscribe(() => this.scheduleSave());
@@ -39,15 +42,20 @@ export class CachePersister {
     if (!storedCache) return;
     cache.restore(storedCache);
     serverQueries.restore(storedCache.serverQueries);
+    this.hasUnsavedChanges = false;
+    this.savedSyncTime = storedCache.lastSyncedAt;
   }
 
-  /** Never rejects: after a failure the previous value is still consistent. */
+  /** Skips an unchanged cache. Never rejects: after a failure the previous value is consistent. */
   async saveCache(): Promise<void> {
     const { cache, crashReporter, queueStore, scheduleLoader, serverQueries, storage } =
       this.options;
     this.cancelSave();
     const serialized = cache.serialize(scheduleLoader.listRetainedDates());
     if (!serialized) return;
+    if (!this.hasUnsavedChanges && serialized.lastSyncedAt === this.savedSyncTime) return;
+    this.hasUnsavedChanges = false;
+    this.savedSyncTime = serialized.lastSyncedAt;
     const storedCache: StoredCache = {
       ...serialized,
       serverQueries: serverQueries.serialize(cache.getCustomerIds()),
@@ -57,6 +65,7 @@ export class CachePersister {
       await storage.writeValue(STORED_CACHE, storedCache);
       await queueStore.removeSaved(savedIds);
     } catch (error) {
+      this.hasUnsavedChanges = true;
       crashReporter.reportError(error);
     }
   }
@@ -67,6 +76,7 @@ export class CachePersister {
   }
 
   private scheduleSave(): void {
+    this.hasUnsavedChanges = true;
     this.timer ??= setTimeout(() => void this.saveCache(), SAVE_THROTTLE_MS);
   }
 }

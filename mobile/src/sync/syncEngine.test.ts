@@ -237,6 +237,30 @@ describe('cache', () => {
     expect(app.server.getRequests('GET /schedule')).toHaveLength(scheduleRequestCount);
   });
 
+  it('does not rewrite a restored cache that has not changed', async () => {
+    const app = await startApp();
+    await saveCache(app);
+    const restartedApp = await restartApp(app, { isOffline: true });
+    const multiSet = jest.spyOn(restartedApp.services.keyValueStore, 'multiSet');
+
+    await advanceTime(SAVE_THROTTLE_MS);
+    await setForeground(restartedApp, false);
+
+    expect(multiSet).not.toHaveBeenCalled();
+  });
+
+  it('repeats a failed write on leaving the foreground', async () => {
+    const app = await startApp({ bookings: [buildBooking()] });
+    jest
+      .spyOn(app.services.keyValueStore, 'multiSet')
+      .mockRejectedValueOnce(new Error('disk full'));
+    await advanceTime(SAVE_THROTTLE_MS);
+
+    await setForeground(app, false);
+
+    expect(getDay(await restartApp(app, { isOffline: true }))?.bookings).toEqual([buildBooking()]);
+  });
+
   it('leaves days outside the retained range off the disk', async () => {
     const app = await startApp();
     const { queryClient, syncEngine } = app.runtime;

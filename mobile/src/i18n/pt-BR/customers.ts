@@ -1,7 +1,7 @@
 export default {
   title: 'Clientes',
   removedName: 'Cliente removido',
-  warning: '2 faltas ou cancelamentos tardios em 90 dias',
+  warning: '2+ faltas ou cancelamentos tardios em 90 dias',
   call: 'Ligar para {{name}}',
   openWhatsApp: 'Conversar com {{name}} no WhatsApp',
   list: {
