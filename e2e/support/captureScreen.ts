@@ -7,6 +7,8 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../screenshots/output');
 
 /** Saves `<viewport width>/<name>.png` and fails on a serious or critical axe violation. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+  // A sheet that is closing under a dialog loses its role until its transition ends.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   const { violations } = await new AxeBuilder({ page }).analyze();
   await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, String(page.viewportSize()?.width), `${name}.png`),
