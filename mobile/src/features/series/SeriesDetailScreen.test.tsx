@@ -77,6 +77,18 @@ describe('SeriesDetailScreen', () => {
     );
   });
 
+  it('says that the month is paid when an earlier request received it', async () => {
+    const { server } = await renderDetail({});
+    server.on('POST /booking-series/{id}/payments', () => {
+      throw createProblem(409, 'price_changed', { priceCents: 0 });
+    });
+
+    await userEvent.press(await screen.findByRole('button', { name: /^Receber o mês/ }));
+    await userEvent.press(await screen.findByRole('button', { name: 'Pix' }));
+
+    expect(await screen.findByText(/Este mês já está pago/)).toBeOnTheScreen();
+  });
+
   it('says that the balance changed when another device received part of it', async () => {
     const { server } = await renderDetail({});
     server.on('POST /booking-series/{id}/payments', () => {

@@ -44,10 +44,13 @@ export function useMonthPayment(month: LocalDate): MonthPayment {
       });
       showToast({ message: t('monthReceived', { amount: formatMoney(balanceCents) }) });
     } catch (error) {
-      const message = hasErrorCode(error, 'price_changed')
-        ? t('balanceChanged')
-        : getErrorMessage(error);
-      showToast({ tone: 'error', message });
+      if (!hasErrorCode(error, 'price_changed')) {
+        showToast({ tone: 'error', message: getErrorMessage(error) });
+      } else if (error.problem?.priceCents === 0) {
+        showToast({ message: t('monthAlreadyReceived') });
+      } else {
+        showToast({ tone: 'error', message: t('balanceChanged') });
+      }
     }
   }
 

@@ -72,6 +72,7 @@ export default {
   receiveMonthAmount: 'Receber o mês · {{amount}}',
   receiveMonthOf: 'Receber o mês de {{name}}',
   monthReceived: '{{amount}} recebidos',
+  monthAlreadyReceived: 'Este mês já está pago. Nada foi registrado em dobro.',
   balanceChanged: 'O saldo do mês mudou. Confira o valor e receba de novo.',
   detail: {
     pricePerGame: '{{amount}} por jogo',
