@@ -1,6 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, FAB_CLEARANCE, spacing, TAB_BAR_HEIGHT } from '@/constants/theme';
@@ -78,9 +82,12 @@ export function Screen({
             {children}
           </KeyboardAwareScrollView>
         ) : (
-          <View style={[styles.body, padded && styles.padded, { paddingBottom: bottomInset }]}>
-            {children}
-          </View>
+          // A list below a search field then ends above the keyboard.
+          <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.body}>
+            <View style={[styles.body, padded && styles.padded, { paddingBottom: bottomInset }]}>
+              {children}
+            </View>
+          </KeyboardAvoidingView>
         )}
         {fab ? <View style={[styles.fabLayer, { bottom: bottomInset }]}>{fab}</View> : null}
       </View>

@@ -64,7 +64,6 @@ export function CustomerList({ query, slot, onSelect, onAdd }: CustomerListProps
       keyExtractor={(customer) => customer.id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
       // Each search starts from the top instead of following the row that was in view.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
