@@ -42,6 +42,16 @@ it('removes personal data from every part of an event', () => {
   expect(JSON.stringify(event)).not.toMatch(/marina/i);
 });
 
+it.each([
+  ['Error', 'no contact named marina costa', '[removed]'],
+  ['TypeError', 'Cannot call +5511987654321', 'Cannot call [removed]'],
+  ['ApiError', 'GET /sync failed with internal_error', 'GET /sync failed with internal_error'],
+])('reports the %s message %p as %p', (type, value, expected) => {
+  const event = scrubEvent({ type: undefined, exception: { values: [{ type, value }] } });
+
+  expect(event.exception?.values).toEqual([{ type, value: expected }]);
+});
+
 it('keeps the stack trace', () => {
   const stacktrace = { frames: [{ function: 'BookingDetailScreen', lineno: 12 }] };
 
