@@ -42,6 +42,7 @@ const systemNotifications: SystemNotifications = {
   async replaceReminders(reminders) {
     devControls.scheduledReminders = reminders;
   },
+  async dismissAll() {},
   async clearAll() {
     devControls.scheduledReminders = [];
   },

@@ -130,7 +130,7 @@ export class FakeBackend {
       notifications: this.listRows('notification', since),
       bookings: isSnapshot ? [] : this.listRows('booking', since),
       blocks: isSnapshot ? [] : this.listRows('block', since),
-      deletions: isSnapshot ? [] : deletions,
+      deletions: deletions.filter(({ type }) => !isSnapshot || type === 'customer'),
     };
   }
 

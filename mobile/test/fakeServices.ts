@@ -106,6 +106,7 @@ export function createFakeServices(options: FakeServicesOptions) {
         return permission;
       }),
       replaceReminders: jest.fn(async () => undefined),
+      dismissAll: jest.fn(async () => undefined),
       clearAll: jest.fn(async () => undefined),
       onOpen: openedNotifications.subscribe,
     },

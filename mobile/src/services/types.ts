@@ -77,6 +77,8 @@ export interface SystemNotifications {
   requestPermission(): Promise<NotificationPermission>;
   /** Makes `reminders` the only scheduled notifications. */
   replaceReminders(reminders: readonly LocalReminder[]): Promise<void>;
+  /** Removes the displayed notifications, and keeps the scheduled ones. */
+  dismissAll(): Promise<void>;
   /** Removes scheduled and displayed notifications. */
   clearAll(): Promise<void>;
   /** Reports each tapped notification once, including the one that launched the app. */

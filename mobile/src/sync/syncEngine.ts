@@ -142,7 +142,7 @@ export class SyncEngine {
       .filter(({ type }) => type === 'customer')
       .map(({ id }) => id);
     // Before the cursor passes these deletions, so that a restart cannot skip the erasure.
-    if (deletedCustomerIds.length > 0) await this.queue.eraseCustomers(deletedCustomerIds);
+    if (deletedCustomerIds.length > 0) await this.eraseCustomers(deletedCustomerIds);
     // A write or a schedule reached the cache meanwhile, and may be newer than this response.
     if (this.cache.getCheckpoint() !== checkpoint) return this.runSync(signal);
 
@@ -158,6 +158,13 @@ export class SyncEngine {
     }
     void this.queue.flushQueue();
     this.scheduleLoader.loadMissingDays().catch(this.handleError);
+  }
+
+  /** Erases the copies outside the cache. A displayed alert has the customer's name but no id. */
+  private async eraseCustomers(customerIds: readonly string[]): Promise<void> {
+    const { crashReporter, systemNotifications } = this.options.services;
+    systemNotifications.dismissAll().catch(crashReporter.reportError);
+    await this.queue.eraseCustomers(customerIds);
   }
 
   private handleRevision(revision: number): void {

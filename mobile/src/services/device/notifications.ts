@@ -85,6 +85,8 @@ export const systemNotifications: SystemNotifications = {
 
   replaceReminders: (reminders) => scheduleMutex.runExclusive(() => replaceReminders(reminders)),
 
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+
   clearAll: () =>
     scheduleMutex.runExclusive(async () => {
       await Notifications.cancelAllScheduledNotificationsAsync();
