@@ -4,6 +4,7 @@ use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
 
 use crate::auth::SigningKeys;
+use crate::bookings::rules_cache::{RulesCache, create_rules_cache};
 use crate::clock::Clock;
 use crate::database;
 use crate::events::EventHub;
@@ -26,6 +27,7 @@ pub struct AppState {
     pub signing_keys: Arc<SigningKeys>,
     pub rate_limits: Arc<RateLimits>,
     pub write_queues: Arc<WriteQueues>,
+    pub rules_cache: Arc<RulesCache>,
     pub event_hub: Arc<EventHub>,
     pub metrics: Arc<Metrics>,
     pub shutdown: CancellationToken,
@@ -47,6 +49,7 @@ impl AppState {
             mailer,
             push_sender,
             write_queues: Arc::default(),
+            rules_cache: Arc::new(create_rules_cache()),
             event_hub: Arc::default(),
             metrics: Arc::default(),
             shutdown: CancellationToken::new(),

@@ -1,4 +1,5 @@
-//! The write path. Every write to a facility's data goes through a `FacilityTransaction`.
+//! The write path. Every write to a facility's data goes through a `FacilityTransaction`, except
+//! the SQL function `try_create_booking`, which takes the same steps in one round trip.
 
 use std::collections::HashMap;
 use std::sync::{Arc, Mutex, Weak};
@@ -156,7 +157,7 @@ impl FacilityTransaction {
 pub struct WriteQueues(Mutex<HashMap<Uuid, Weak<Semaphore>>>);
 
 impl WriteQueues {
-    async fn acquire_permit(&self, facility_id: Uuid) -> ApiResult<OwnedSemaphorePermit> {
+    pub async fn acquire_permit(&self, facility_id: Uuid) -> ApiResult<OwnedSemaphorePermit> {
         let permit = self.get_semaphore(facility_id).acquire_owned();
         match tokio::time::timeout(WRITE_QUEUE_TIMEOUT, permit).await {
             Ok(permit) => Ok(permit.expect("the semaphore is never closed")),

@@ -95,16 +95,21 @@ impl Member {
     pub async fn find(executor: impl PgExecutor<'_>, user_id: Uuid) -> ApiResult<Option<Self>> {
         let member = sqlx::query_as!(
             Self,
-            r#"SELECT m.user_id AS "user_id!", m.facility_id, m.role AS "role: Role",
-                   f.revision, f.config_revision, f.sync_epoch
-               FROM memberships m
-               JOIN facilities f ON f.id = m.facility_id
-               WHERE m.user_id = $1 AND m.status = 'active' AND f.deletion_requested_at IS NULL"#,
+            r#"SELECT user_id AS "user_id!", facility_id AS "facility_id!", role AS "role!: Role",
+                   revision AS "revision!", config_revision AS "config_revision!",
+                   sync_epoch AS "sync_epoch!"
+               FROM active_members WHERE user_id = $1"#,
             user_id
         )
         .fetch_optional(executor)
         .await?;
         Ok(member)
+    }
+
+    /// Fails with `membership_required` when the user has no access to a facility.
+    pub async fn load(executor: impl PgExecutor<'_>, user_id: Uuid) -> ApiResult<Self> {
+        let member = Self::find(executor, user_id).await?;
+        Ok(member.ok_or(ErrorCode::MembershipRequired)?)
     }
 
     pub fn is_owner(&self) -> bool {
@@ -119,10 +124,7 @@ impl FromRequest for Member {
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
         let token = AccessToken::authenticate(request);
         let pool = get_state(request).pool.clone();
-        Box::pin(async move {
-            let member = Self::find(&pool, token?.user_id).await?;
-            Ok(member.ok_or(ErrorCode::MembershipRequired)?)
-        })
+        Box::pin(async move { Self::load(&pool, token?.user_id).await })
     }
 }
 

@@ -4,27 +4,32 @@ use chrono::{DateTime, NaiveDate, Utc};
 use sqlx::types::Json;
 use uuid::Uuid;
 
-use super::context::BookingContext;
 use super::history::BookingChange;
-use super::model::{Booking, BookingSlot, BookingStatus};
+use super::model::{Booking, BookingStatus};
 use super::pricing::{BookingPrice, PriceRequest, choose_price};
 use super::requests::CreateBookingRequest;
+use super::rules::BookingRules;
 use super::slot_rules::BookingActor;
 use crate::error::ApiResult;
 use crate::transaction::FacilityTransaction;
 
-/// A booking that has passed every rule except the overlap check, which the database makes.
-#[derive(Clone, Debug)]
+/// A booking that has passed the facility's rules. The database checks for overlaps.
+#[derive(Clone, Debug, sqlx::Type)]
+#[sqlx(type_name = "new_booking")]
 pub struct NewBooking {
     pub id: Uuid,
+    pub court_id: Uuid,
     pub customer_id: Uuid,
     pub series_id: Option<Uuid>,
-    pub slot: BookingSlot,
+    pub sport: String,
+    pub starts_at: DateTime<Utc>,
+    pub ends_at: DateTime<Utc>,
     pub business_date: NaiveDate,
-    pub price: BookingPrice,
+    pub price_cents: i64,
+    pub price_overridden: bool,
     pub status: BookingStatus,
     pub note: String,
-    pub client_created_at: Option<DateTime<Utc>>,
+    pub history_change: Json<BookingChange>,
 }
 
 impl From<&FacilityTransaction> for BookingActor {
@@ -36,92 +41,69 @@ impl From<&FacilityTransaction> for BookingActor {
     }
 }
 
+/// The first entry of a booking's history.
+pub fn build_creation_change(
+    status: BookingStatus,
+    price: BookingPrice,
+    client_created_at: Option<DateTime<Utc>>,
+) -> Json<BookingChange> {
+    Json(BookingChange::Created {
+        status,
+        price_cents: price.cents,
+        is_manual_price: price.is_manual,
+        calculated_price_cents: price.calculated_cents,
+        client_created_at,
+    })
+}
+
+/// Applies the facility's rules. The caller checks the id and the customer.
 pub fn check_new_booking(
-    context: &BookingContext,
+    rules: &BookingRules,
     actor: BookingActor,
-    request: CreateBookingRequest,
+    request: &CreateBookingRequest,
 ) -> ApiResult<NewBooking> {
     let slot = request.get_slot();
-    context.check_customer()?;
-    let business_date = context.check_slot(&slot)?;
-    context
+    let business_date = rules.check_slot(&slot)?;
+    rules
         .grid
         .check_start(slot.starts_at, actor.backdate(request.client_created_at))?;
     let price_request = PriceRequest {
         manual_cents: request.price_cents,
         expected_cents: request.expected_price_cents,
     };
+    let price = choose_price(rules.calculate_price(&slot), price_request, actor.is_owner)?;
+    let status = request.status.unwrap_or(BookingStatus::Pending);
     Ok(NewBooking {
         id: request.id,
+        court_id: slot.court_id,
         customer_id: request.customer_id,
         series_id: None,
-        price: choose_price(
-            context.calculate_price(&slot),
-            price_request,
-            actor.is_owner,
-        )?,
-        slot,
+        sport: slot.sport,
+        starts_at: slot.starts_at,
+        ends_at: slot.ends_at,
         business_date,
-        status: request.status.unwrap_or(BookingStatus::Pending),
-        note: request.note.unwrap_or_default(),
-        client_created_at: request.client_created_at,
+        price_cents: price.cents,
+        price_overridden: price.is_manual,
+        status,
+        note: request.note.clone().unwrap_or_default(),
+        history_change: build_creation_change(status, price, request.client_created_at),
     })
 }
 
-/// Stores the booking with its first history entry, or fails with `slot_conflict`.
-///
-/// The customer's statistics are adjusted rather than recalculated, so the cost does not grow
-/// with their history. A series occurrence counts from its start.
-pub async fn insert_booking(
+/// Stores the bookings in order, or fails with `slot_conflict`. The caller records the alert.
+pub async fn insert_bookings(
     transaction: &mut FacilityTransaction,
-    booking: &NewBooking,
-) -> ApiResult<Booking> {
-    let change = BookingChange::Created {
-        status: booking.status,
-        price_cents: booking.price.cents,
-        is_manual_price: booking.price.is_manual,
-        calculated_price_cents: booking.price.calculated_cents,
-        client_created_at: booking.client_created_at,
-    };
-    let is_future_occurrence =
-        booking.series_id.is_some() && booking.slot.starts_at > transaction.now;
+    bookings: &[NewBooking],
+) -> ApiResult<Vec<Booking>> {
     Ok(sqlx::query_scalar!(
-        r#"WITH history AS (
-               INSERT INTO booking_history (facility_id, booking_id, created_at, user_id, change)
-               VALUES ($1, $5, $3, $4, $17)
-           ), customer AS (
-               UPDATE customers SET revision = $2,
-                   booking_count = booking_count + CASE WHEN $18 THEN 0 ELSE 1 END,
-                   statistics_expire_at =
-                       least(statistics_expire_at, CASE WHEN $18 THEN $10::timestamptz END)
-               WHERE facility_id = $1 AND id = $7
-           )
-           INSERT INTO bookings (facility_id, revision, updated_at, created_by, id, court_id,
-               customer_id, series_id, sport, starts_at, ends_at, business_date, price_cents,
-               price_overridden, status, note, start_minute, end_minute)
-           SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16,
-               get_local_minute($10, $12, timezone), get_local_minute($11, $12, timezone)
-           FROM facilities WHERE id = $1
-           RETURNING bookings AS "booking!: Booking""#,
+        r#"SELECT insert_booking(facilities, $2, $3, booking) AS "booking!: Booking"
+           FROM facilities, unnest($4::new_booking[]) AS booking
+           WHERE facilities.id = $1"#,
         transaction.facility_id,
-        transaction.revision,
-        transaction.now,
         transaction.user_id,
-        booking.id,
-        booking.slot.court_id,
-        booking.customer_id,
-        booking.series_id,
-        booking.slot.sport,
-        booking.slot.starts_at,
-        booking.slot.ends_at,
-        booking.business_date,
-        booking.price.cents,
-        booking.price.is_manual,
-        booking.status as _,
-        booking.note,
-        Json(change) as _,
-        is_future_occurrence,
+        transaction.now,
+        bookings as _,
     )
-    .fetch_one(transaction.connection())
+    .fetch_all(transaction.connection())
     .await?)
 }

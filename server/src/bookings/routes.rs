@@ -1,22 +1,17 @@
-use std::slice;
-
 use actix_web::web::{Data, Json, Path};
 use actix_web::{HttpResponse, delete, get, patch, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::context::BookingContext;
-use super::creation::{check_new_booking, insert_booking};
 use super::model::{Booking, BookingDetail};
 use super::repository::{find_booking, is_request_applied, load_booking, load_booking_detail};
 use super::requests::{CreateBookingRequest, UpdateBookingRequest};
-use super::slot_rules::BookingActor;
+use super::submission::{Submission, submit_booking};
 use super::tasks;
 use super::update::apply_booking_update;
-use super::writes::{delete_bookings, record_alert};
-use crate::auth::{Member, Owner};
+use super::writes::delete_bookings;
+use crate::auth::{AccessToken, Member, Owner};
 use crate::error::{ApiResult, ErrorCode};
-use crate::notifications::NotificationType;
 use crate::payments::repository::has_payments;
 use crate::state::AppState;
 use crate::transaction::{DeletionType, FacilityTransaction};
@@ -40,31 +35,16 @@ pub fn configure(config: &mut ServiceConfig) {
 )]
 #[post("/bookings")]
 async fn create_booking(
-    member: Member,
+    token: AccessToken,
     state: Data<AppState>,
     ValidatedJson(request): ValidatedJson<CreateBookingRequest>,
 ) -> ApiResult<HttpResponse> {
-    let mut transaction = FacilityTransaction::begin(&state, &member).await?;
-    let context = BookingContext::load(
-        &mut transaction,
-        request.court_id,
-        request.customer_id,
-        Some(request.id),
+    Ok(
+        match submit_booking(&state, token.user_id, &request).await? {
+            Submission::Created(booking) => HttpResponse::Created().json(booking),
+            Submission::Repeated(booking) => HttpResponse::Ok().json(booking),
+        },
     )
-    .await?;
-    if context.is_booking_id_used {
-        return Ok(HttpResponse::Ok().json(load_booking(&mut transaction, request.id).await?));
-    }
-    let new_booking = check_new_booking(&context, BookingActor::from(&transaction), request)?;
-    let booking = insert_booking(&mut transaction, &new_booking).await?;
-    record_alert(
-        &mut transaction,
-        NotificationType::NewBooking,
-        slice::from_ref(&booking),
-    )
-    .await?;
-    transaction.commit().await?;
-    Ok(HttpResponse::Created().json(booking))
 }
 
 /// Get a booking with its history and payments.

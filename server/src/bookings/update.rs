@@ -1,12 +1,13 @@
 //! Applies a PATCH request to one booking.
 
-use super::context::BookingContext;
 use super::edit::{BookingEdit, Cancellation};
 use super::model::{Booking, BookingStatus, CancellationSource, DepositOutcome};
 use super::pricing::{PriceRequest, choose_edited_price};
 use super::requests::UpdateBookingRequest;
+use super::rules::BookingRules;
 use super::slot_rules::BookingActor;
 use super::writes::{record_alert, save_booking_edits};
+use crate::customers::repository::load_customer;
 use crate::error::{ApiError, ApiResult, ErrorCode, FieldErrorCode};
 use crate::facility::repository::load_locked_facility;
 use crate::notifications::NotificationType;
@@ -64,14 +65,14 @@ async fn apply_terms(
     }
 
     let actor = BookingActor::from(&*transaction);
-    let context = BookingContext::load(transaction, slot.court_id, customer_id, None).await?;
+    let rules = BookingRules::load(transaction).await?;
     if is_new_slot {
-        let business_date = context.check_slot(&slot)?;
-        context.grid.check_move(booking, &slot, actor)?;
+        let business_date = rules.check_slot(&slot)?;
+        rules.grid.check_move(booking, &slot, actor)?;
         edit.reschedule(slot.clone(), business_date)?;
     }
     if is_new_customer {
-        context.check_customer()?;
+        load_customer(transaction, customer_id).await?;
         edit.set_customer(customer_id);
     }
     if is_new_slot || is_new_price {
@@ -79,7 +80,7 @@ async fn apply_terms(
             manual_cents: request.price_cents.flatten(),
             expected_cents: request.expected_price_cents,
         };
-        let calculated_cents = context.calculate_price(&slot);
+        let calculated_cents = rules.calculate_price(&slot);
         edit.set_price(choose_edited_price(
             calculated_cents,
             price_request,

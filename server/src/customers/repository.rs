@@ -23,6 +23,16 @@ pub async fn find_customer(
     .await?)
 }
 
+/// Fails with `not_found` for an unknown or deleted customer.
+pub async fn load_customer(
+    transaction: &mut FacilityTransaction,
+    customer_id: Uuid,
+) -> ApiResult<Customer> {
+    Ok(find_customer(transaction, customer_id)
+        .await?
+        .ok_or(ErrorCode::NotFound)?)
+}
+
 /// Inserts or updates a customer. Fails with `not_found` for a deleted one.
 pub async fn save_customer(
     transaction: &mut FacilityTransaction,

@@ -8,7 +8,7 @@ use super::model::{
     CreateCustomerRequest, Customer, CustomerBookingPage, CustomerBookingsQuery,
     UpdateCustomerRequest,
 };
-use super::repository::{find_customer, load_customer_bookings, save_customer};
+use super::repository::{find_customer, load_customer, load_customer_bookings, save_customer};
 use crate::auth::Member;
 use crate::error::{ApiResult, ErrorCode};
 use crate::state::AppState;
@@ -58,9 +58,7 @@ async fn update_customer(
     ValidatedJson(request): ValidatedJson<UpdateCustomerRequest>,
 ) -> ApiResult<Json<Customer>> {
     let mut transaction = FacilityTransaction::begin(&state, &member).await?;
-    let customer = find_customer(&mut transaction, *id)
-        .await?
-        .ok_or(ErrorCode::NotFound)?;
+    let customer = load_customer(&mut transaction, *id).await?;
     let customer =
         save_customer(&mut transaction, &request.apply_to(customer).normalize()?).await?;
     transaction.commit().await?;

@@ -12,7 +12,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::hub::LatestChange;
 use crate::auth::{AccessToken, Member};
-use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 
 pub fn configure(config: &mut ServiceConfig) {
@@ -35,9 +35,7 @@ struct ChangeEvent {
 )]
 #[get("/events")]
 async fn stream_events(token: AccessToken, state: Data<AppState>) -> ApiResult<impl Responder> {
-    let member = Member::find(&state.pool, token.user_id)
-        .await?
-        .ok_or(ErrorCode::MembershipRequired)?;
+    let member = Member::load(&state.pool, token.user_id).await?;
     let subscription = Subscription::open(state, token, member)?;
     let events = stream::unfold(subscription, async |mut subscription| {
         let revision = subscription.wait_for_revision().await?;

@@ -2,7 +2,7 @@ use chrono::TimeDelta;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::model::{BookingAlert, Notification, NotificationSettings, NotificationType};
+use super::model::{BookingAlert, Notification, NotificationSettings};
 use crate::error::ApiResult;
 use crate::state::AppState;
 use crate::transaction::{DeletionType, FacilityTransaction};
@@ -16,36 +16,11 @@ pub async fn record_booking_alert(
     alert: BookingAlert,
 ) -> ApiResult<()> {
     sqlx::query!(
-        "WITH items AS (
-             INSERT INTO notifications (facility_id, id, user_id, type, booking_id, booking_count,
-                 customer_id, court_id, starts_at, actor_id, read, created_at, revision)
-             SELECT $1, gen_random_uuid(), u.id, $2, $3, $4, $5, $6, $7, $8,
-                 u.id IS NOT DISTINCT FROM $8, $9, $10
-             FROM memberships m
-             JOIN users u ON u.id = m.user_id
-             WHERE m.facility_id = $1 AND m.status = 'active'
-                 AND CASE $2::notification_type
-                     WHEN 'new_booking' THEN u.notify_new_booking
-                     WHEN 'cancellation' THEN u.notify_cancellation
-                     WHEN 'reminder' THEN u.notify_reminder
-                 END
-             RETURNING id, user_id, read
-         )
-         INSERT INTO push_deliveries (facility_id, notification_id, device_token_id, next_attempt_at)
-         SELECT $1, items.id, d.id, $9
-         FROM items
-         JOIN device_tokens d ON d.user_id = items.user_id
-         WHERE NOT items.read",
+        "SELECT record_booking_alert(facilities, $2, $3, $4) FROM facilities WHERE id = $1",
         transaction.facility_id,
-        alert.notification_type as NotificationType,
-        alert.booking_id,
-        alert.booking_count,
-        alert.customer_id,
-        alert.court_id,
-        alert.starts_at,
         transaction.user_id,
         transaction.now,
-        transaction.revision
+        alert as _,
     )
     .execute(transaction.connection())
     .await?;

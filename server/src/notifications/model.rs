@@ -39,7 +39,8 @@ pub struct Notification {
 }
 
 /// What an alert is about. A bulk action sets only the fields that its bookings share.
-#[derive(Debug, Clone, Copy)]
+#[derive(Debug, Clone, Copy, sqlx::Type)]
+#[sqlx(type_name = "booking_alert")]
 pub struct BookingAlert {
     pub notification_type: NotificationType,
     pub booking_id: Option<Uuid>,

@@ -7,7 +7,7 @@ use utoipa::IntoParams;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::repository::{Schedule, load_schedule};
-use crate::auth::Member;
+use crate::auth::AccessToken;
 use crate::error::{ApiError, ApiResult, FieldErrorCode};
 use crate::state::AppState;
 use crate::validation::{ValidatedQuery, validate_date};
@@ -33,7 +33,7 @@ struct ScheduleQuery {
 #[utoipa::path(tag = "schedule", params(ScheduleQuery), responses((status = 200, body = Schedule)))]
 #[get("/schedule")]
 async fn get_schedule(
-    member: Member,
+    token: AccessToken,
     state: Data<AppState>,
     ValidatedQuery(query): ValidatedQuery<ScheduleQuery>,
 ) -> ApiResult<Json<Schedule>> {
@@ -42,6 +42,6 @@ async fn get_schedule(
         return Err(ApiError::invalid_field("to", FieldErrorCode::OutOfRange));
     }
     Ok(Json(
-        load_schedule(&state.pool, member.facility_id, query.from, query.to).await?,
+        load_schedule(&state.pool, token.user_id, query.from, query.to).await?,
     ))
 }

@@ -5,10 +5,11 @@ use super::extension::{
 };
 use super::model::{BookingSeries, SeriesPreview};
 use super::requests::CreateSeriesRequest;
-use crate::bookings::context::BookingContext;
 use crate::bookings::model::{Booking, BookingSlot};
 use crate::bookings::pricing::{BookingPrice, PriceRequest, choose_price};
+use crate::bookings::rules::BookingRules;
 use crate::bookings::slot_rules::BookingActor;
+use crate::customers::repository::load_customer;
 use crate::error::{ApiError, ApiResult, ErrorCode, FieldErrorCode};
 use crate::transaction::FacilityTransaction;
 
@@ -23,10 +24,7 @@ pub(super) async fn preview_new_series(
     transaction: &mut FacilityTransaction,
     request: CreateSeriesRequest,
 ) -> ApiResult<SeriesPreview> {
-    let context =
-        BookingContext::load(transaction, request.court_id, request.customer_id, None).await?;
-    let Extension { free, conflicting } =
-        plan_series(transaction, &context, request).await?.extension;
+    let Extension { free, conflicting } = plan_series(transaction, request).await?.extension;
     Ok(SeriesPreview {
         dates: list_dates(&free),
         skipped_dates: list_dates(&conflicting),
@@ -38,18 +36,16 @@ pub async fn insert_series(
     transaction: &mut FacilityTransaction,
     request: CreateSeriesRequest,
 ) -> ApiResult<(BookingSeries, Vec<Booking>)> {
-    let context =
-        BookingContext::load(transaction, request.court_id, request.customer_id, None).await?;
-    context.check_customer()?;
-    let plan = plan_series(transaction, &context, request).await?;
+    load_customer(transaction, request.customer_id).await?;
+    let plan = plan_series(transaction, request).await?;
     apply_extension(transaction, plan.series, plan.extension, plan.price).await
 }
 
 async fn plan_series(
     transaction: &mut FacilityTransaction,
-    context: &BookingContext,
     request: CreateSeriesRequest,
 ) -> ApiResult<SeriesPlan> {
+    let rules = BookingRules::load(transaction).await?;
     let actor = BookingActor::from(&*transaction);
     let slot = BookingSlot {
         court_id: request.court_id,
@@ -57,8 +53,8 @@ async fn plan_series(
         starts_at: request.starts_at,
         ends_at: request.ends_at,
     };
-    let business_date = context.check_slot(&slot)?;
-    context.grid.check_start(slot.starts_at, actor)?;
+    let business_date = rules.check_slot(&slot)?;
+    rules.grid.check_start(slot.starts_at, actor)?;
     if request
         .end_date
         .is_some_and(|end_date| end_date < business_date)
@@ -72,11 +68,7 @@ async fn plan_series(
         manual_cents: request.price_cents,
         expected_cents: request.expected_price_cents,
     };
-    let price = choose_price(
-        context.calculate_price(&slot),
-        price_request,
-        actor.is_owner,
-    )?;
+    let price = choose_price(rules.calculate_price(&slot), price_request, actor.is_owner)?;
 
     let series = BookingSeries {
         id: request.id,
@@ -98,7 +90,7 @@ async fn plan_series(
     };
     // Otherwise the new series could take an older one's slot just inside the horizon.
     extend_facility_series(transaction).await?;
-    let extension = plan_extension(transaction, &series, context.grid.calendar.timezone).await?;
+    let extension = plan_extension(transaction, &series, rules.grid.calendar.timezone).await?;
     if extension.free.is_empty() {
         return Err(ErrorCode::SlotConflict.into());
     }

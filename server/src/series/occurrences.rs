@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::model::BookingSeries;
 use super::recurrence::Occurrence;
-use crate::bookings::creation::{NewBooking, insert_booking};
+use crate::bookings::creation::{NewBooking, build_creation_change, insert_bookings};
 use crate::bookings::model::{Booking, BookingStatus};
 use crate::bookings::pricing::BookingPrice;
 use crate::error::ApiResult;
@@ -103,27 +103,32 @@ pub async fn insert_occurrences(
     occurrences: &[Occurrence],
     price: BookingPrice,
 ) -> ApiResult<Vec<Booking>> {
-    let mut bookings = Vec::new();
-    for occurrence in occurrences {
-        let new_booking = NewBooking {
+    let status = BookingStatus::Confirmed;
+    let new_bookings: Vec<_> = occurrences
+        .iter()
+        .map(|occurrence| NewBooking {
             id: Uuid::now_v7(),
+            court_id: series.court_id,
             customer_id: series.customer_id,
             series_id: Some(series.id),
-            slot: series.to_booking_slot(occurrence.slot),
+            sport: series.sport.clone(),
+            starts_at: occurrence.slot.starts_at,
+            ends_at: occurrence.slot.ends_at,
             business_date: occurrence.slot.business_date,
-            price,
-            status: BookingStatus::Confirmed,
+            price_cents: price.cents,
+            price_overridden: price.is_manual,
+            status,
             note: series.note.clone(),
-            client_created_at: None,
-        };
-        bookings.push(insert_booking(transaction, &new_booking).await?);
-    }
+            history_change: build_creation_change(status, price, None),
+        })
+        .collect();
+    let bookings = insert_bookings(transaction, &new_bookings).await?;
 
     let indexes: Vec<_> = occurrences
         .iter()
         .map(|occurrence| occurrence.index)
         .collect();
-    let booking_ids: Vec<_> = bookings.iter().map(|booking| booking.id).collect();
+    let booking_ids: Vec<_> = new_bookings.iter().map(|booking| booking.id).collect();
     sqlx::query!(
         "INSERT INTO series_occurrences (facility_id, series_id, occurrence_index, booking_id)
          SELECT $1, $2, * FROM unnest($3::integer[], $4::uuid[])",

@@ -10,10 +10,10 @@ use super::pricing::EquivalentSlots;
 use super::recurrence::{Occurrence, Recurrence, Slot};
 use super::repository::save_series;
 use super::requests::UpdateSeriesRequest;
-use crate::bookings::context::BookingContext;
 use crate::bookings::edit::BookingEdit;
 use crate::bookings::model::Booking;
 use crate::bookings::pricing::{PriceRequest, choose_edited_price};
+use crate::bookings::rules::BookingRules;
 use crate::bookings::slot_rules::BookingActor;
 use crate::bookings::writes::save_booking_edits;
 use crate::error::{ApiResult, ErrorCode};
@@ -64,14 +64,13 @@ pub async fn plan_update(
     let is_new_price = request
         .price_cents
         .is_some_and(|cents| cents != Some(chosen.price_cents));
-    let context =
-        BookingContext::load(transaction, slot.court_id, series.customer_id, None).await?;
-    let timezone = context.grid.calendar.timezone;
+    let rules = BookingRules::load(transaction).await?;
+    let timezone = rules.grid.calendar.timezone;
 
     let mut conflicting_bookings = Vec::new();
     if is_new_slot {
-        let business_date = context.check_slot(&slot)?;
-        context.grid.check_move(&chosen, &slot, actor)?;
+        let business_date = rules.check_slot(&slot)?;
+        rules.grid.check_move(&chosen, &slot, actor)?;
         let anchor_slot = Slot {
             business_date,
             starts_at: slot.starts_at,
@@ -95,7 +94,7 @@ pub async fn plan_update(
         manual_cents: request.price_cents.flatten(),
         expected_cents: request.expected_price_cents,
     };
-    let calculated_cents = context.calculate_price(&slot);
+    let calculated_cents = rules.calculate_price(&slot);
     let price = (is_new_slot || is_new_price)
         .then(|| choose_edited_price(calculated_cents, price_request, actor.is_owner, is_new_slot))
         .transpose()?;

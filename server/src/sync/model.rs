@@ -28,6 +28,7 @@ pub struct SyncResponse {
     pub bookings: Vec<Booking>,
     pub blocks: Vec<Block>,
     pub notifications: Vec<Notification>,
+    /// A snapshot lists every deleted customer, whose data may remain in the device's unsent writes.
     pub deletions: Vec<Deletion>,
 }
 

@@ -3,7 +3,7 @@ use sqlx::{PgConnection, PgExecutor, PgPool};
 use uuid::Uuid;
 
 use super::cursor::SyncCursor;
-use super::model::{Deletion, FacilityConfig, FacilityMember, SyncResponse};
+use super::model::{CachedResourceType, Deletion, FacilityConfig, FacilityMember, SyncResponse};
 use crate::auth::{Member, Role};
 use crate::blocks::model::Block;
 use crate::bookings::model::Booking;
@@ -47,7 +47,9 @@ pub async fn load_snapshot(pool: &PgPool, member: &Member) -> ApiResult<SyncResp
                ARRAY(
                    SELECT notifications FROM notifications WHERE facility_id = $1 AND user_id = $2
                    ORDER BY created_at DESC, revision DESC LIMIT $3
-               ) AS "notifications!: Vec<Notification>"
+               ) AS "notifications!: Vec<Notification>",
+               ARRAY(SELECT id FROM deletions WHERE facility_id = $1 AND type = 'customer')
+                   AS "deleted_customer_ids!"
            FROM facilities WHERE id = $1"#,
         member.facility_id,
         member.user_id,
@@ -63,8 +65,13 @@ pub async fn load_snapshot(pool: &PgPool, member: &Member) -> ApiResult<SyncResp
     .fetch_all(&mut *transaction)
     .await?;
     transaction.commit().await?;
+    let deletions = row.deleted_customer_ids.into_iter().map(|id| Deletion {
+        resource_type: CachedResourceType::Customer,
+        id,
+    });
     Ok(SyncResponse {
         is_snapshot: true,
+        deletions: deletions.collect(),
         facility_config: Some(facility_config),
         customers,
         notifications: row.notifications,

@@ -7,9 +7,9 @@ use futures_util::future::join_all;
 use quadrario_server::clock::Clock;
 use reqwest::Method;
 use serde_json::{Value, json};
-use sqlx::PgTransaction;
 
 use crate::builders::{TestFacility, build_customer, build_daily_hours, spawn_facility};
+use crate::locks::{lock_facility, wait_for_blocked_writes};
 use crate::member_builders::register_device;
 use crate::support::loopback::{DatabaseProxy, UnresponsiveServer};
 use crate::support::{EventStream, ServerProcess, TestApp, TestResponse, TestUser, wait_until};
@@ -95,26 +95,6 @@ async fn assert_each_booking_exists_once(
             "{table}"
         );
     }
-}
-
-/// Holds the facility's row lock, as a slow write would.
-async fn lock_facility(app: &TestApp, facility: &TestFacility) -> PgTransaction<'static> {
-    let mut transaction = app.state.pool.begin().await.unwrap();
-    sqlx::query("SELECT FROM facilities WHERE owner_id = $1 FOR NO KEY UPDATE")
-        .bind(facility.owner.id)
-        .execute(&mut *transaction)
-        .await
-        .unwrap();
-    transaction
-}
-
-async fn wait_for_blocked_writes(app: &TestApp, expected_count: i64) {
-    let blocked_sessions =
-        "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
-    wait_until("the writes wait for the lock", async || {
-        app.count_rows(blocked_sessions).await >= expected_count
-    })
-    .await;
 }
 
 async fn post_customer(user: &TestUser) -> TestResponse {

@@ -2,6 +2,7 @@
 //! They form one binary, because linking is the slowest part of building them.
 
 mod builders;
+mod locks;
 mod member_builders;
 mod random_writes;
 mod support;
@@ -35,3 +36,4 @@ mod sessions;
 mod sign_in;
 mod staff;
 mod sync;
+mod upgrades;

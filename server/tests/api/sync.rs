@@ -117,6 +117,20 @@ async fn deletions_list_only_what_devices_cache_one_by_one() {
 }
 
 #[actix_web::test]
+async fn snapshot_lists_the_deleted_customers() {
+    let (_app, arena) = spawn_facility().await;
+    let path = build_path("/customers", &arena.customer);
+    arena.owner.delete(&path).await.expect_status(204);
+
+    let snapshot = arena.get_snapshot().await;
+
+    assert_eq!(
+        snapshot["deletions"],
+        json!([{"type": "customer", "id": arena.customer["id"]}])
+    );
+}
+
+#[actix_web::test]
 async fn member_receives_only_their_own_notifications() {
     let (app, arena) = spawn_facility().await;
     app.add_manager(&arena.owner, "bia@example.com").await;

@@ -6,10 +6,10 @@ use std::ops::Range;
 use chrono::{DateTime, Datelike, TimeDelta, Utc, Weekday};
 use quadrario_server::blocks::model::Block;
 use quadrario_server::blocks::repository::save_block;
-use quadrario_server::bookings::context::BookingContext;
-use quadrario_server::bookings::creation::{check_new_booking, insert_booking};
+use quadrario_server::bookings::creation::{check_new_booking, insert_bookings};
 use quadrario_server::bookings::model::{Booking, BookingSlot, BookingStatus};
 use quadrario_server::bookings::requests::CreateBookingRequest;
+use quadrario_server::bookings::rules::BookingRules;
 use quadrario_server::bookings::writes::record_alert;
 use quadrario_server::courts::model::Court;
 use quadrario_server::facility::time_of_day::TimeOfDay;
@@ -78,7 +78,7 @@ struct CalendarWriter<'a> {
     transaction: &'a mut FacilityTransaction,
     arena: &'a DemoArena,
     random: &'a mut StdRng,
-    contexts: HashMap<Uuid, BookingContext>,
+    rules: BookingRules,
     /// The periods taken on each court.
     allocations: HashMap<Uuid, Vec<Range<DateTime<Utc>>>>,
 }
@@ -89,12 +89,9 @@ impl<'a> CalendarWriter<'a> {
         arena: &'a DemoArena,
         random: &'a mut StdRng,
     ) -> anyhow::Result<Self> {
-        let mut contexts = HashMap::new();
+        let rules = BookingRules::load(transaction).await?;
         let mut allocations = HashMap::new();
         for court in &arena.courts {
-            // The context checks only that its customer exists, so one serves them all.
-            let context = BookingContext::load(transaction, court.id, arena.customers[0].id, None);
-            contexts.insert(court.id, context.await?);
             let periods: Vec<(DateTime<Utc>, DateTime<Utc>)> = sqlx::query_as(
                 "SELECT lower(period), upper(period) FROM court_allocations
                  WHERE facility_id = $1 AND court_id = $2",
@@ -112,7 +109,7 @@ impl<'a> CalendarWriter<'a> {
             transaction,
             arena,
             random,
-            contexts,
+            rules,
             allocations,
         })
     }
@@ -224,10 +221,10 @@ impl<'a> CalendarWriter<'a> {
                 self.arena.to_instant(day_offset, minute),
             );
         }
-        let context = &self.contexts[&slot.court_id];
         let request = CreateBookingRequest {
             id: derive_id(&format!("booking {} {}", slot.court_id, slot.starts_at)),
-            price_cents: context
+            price_cents: self
+                .rules
                 .calculate_price(&slot)
                 .is_none()
                 .then_some(MANUAL_PRICE_CENTS),
@@ -245,12 +242,11 @@ impl<'a> CalendarWriter<'a> {
             note: Some(note.to_owned()),
             client_created_at: None,
         };
-        let new_booking = check_new_booking(context, (&*self.transaction).into(), request)?;
-        let booking = insert_booking(self.transaction, &new_booking).await?;
+        let new_booking = check_new_booking(&self.rules, (&*self.transaction).into(), &request)?;
+        let mut bookings = insert_bookings(self.transaction, &[new_booking]).await?;
         if is_pending {
-            let bookings = std::slice::from_ref(&booking);
-            record_alert(self.transaction, NotificationType::NewBooking, bookings).await?;
+            record_alert(self.transaction, NotificationType::NewBooking, &bookings).await?;
         }
-        Ok(booking)
+        Ok(bookings.remove(0))
     }
 }

@@ -1,3 +1,4 @@
+mod cached_rules;
 mod conflicts;
 mod creation;
 mod edits;

@@ -56,6 +56,12 @@ impl TestApp {
         )
     }
 
+    /// The caller applies the migrations.
+    pub fn spawn_on(database: TestDatabase) -> Self {
+        let clock = FakeClock::new(parse_instant(START_INSTANT));
+        Self::start(Arc::new(database), Arc::new(clock), &[])
+    }
+
     /// For sharing the database and the tokens with a `ServerProcess`.
     pub async fn spawn_at_system_time() -> Self {
         let app = Self::spawn().await;
