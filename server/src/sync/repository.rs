@@ -57,8 +57,13 @@ pub async fn load_snapshot(pool: &PgPool, member: &Member) -> ApiResult<SyncResp
     )
     .fetch_one(&mut *transaction)
     .await?;
-    let customers = sqlx::query_scalar!(
-        r#"SELECT customers AS "customer!: Customer" FROM customers
+    // Listed columns are faster to send and decode than whole-row values.
+    let customers = sqlx::query_as!(
+        Customer,
+        r#"SELECT id, name, phone, email, preferred_sports, preferred_times, notes, created_at,
+               booking_count, cancellation_count, no_show_count, last_visit_date,
+               recent_incident_dates
+           FROM customers
            WHERE facility_id = $1 AND deleted_at IS NULL"#,
         member.facility_id,
     )
