@@ -4,13 +4,13 @@ use std::net::TcpListener;
 
 use actix_web::body::MessageBody;
 use actix_web::dev::{ServiceFactory, ServiceRequest, ServiceResponse};
-use actix_web::middleware::{Compress, DefaultHeaders, from_fn};
+use actix_web::middleware::{DefaultHeaders, from_fn};
 use actix_web::web::{self, Data, PathConfig};
 use actix_web::{App, Error, HttpResponse, HttpServer};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::error::{ApiError, ErrorCode};
-use crate::http::middleware;
+use crate::http::{compression, middleware};
 use crate::state::AppState;
 use crate::{
     account, auth, blocks, bookings, closures, courts, customers, events, export, facility, health,
@@ -85,7 +85,7 @@ pub fn build_app(
                 .add(("Cache-Control", "no-store"))
                 .add(("X-Content-Type-Options", "nosniff")),
         )
-        .wrap(Compress::default())
+        .wrap(from_fn(compression::compress_response))
         .wrap(from_fn(middleware::observe_request))
 }
 

@@ -1,6 +1,7 @@
 //! Request handling that belongs to no feature.
 
 pub mod client_address;
+pub mod compression;
 pub mod middleware;
 pub mod rate_limits;
 

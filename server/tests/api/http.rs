@@ -10,7 +10,7 @@ use reqwest::Method;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use crate::builders::{build_facility, merge, spawn_facility};
+use crate::builders::{build_facility, build_path, merge, spawn_facility};
 use crate::support::{TestApp, TestResponse, TestUser};
 
 async fn spawn_user() -> (TestApp, TestUser) {
@@ -219,6 +219,31 @@ async fn response_is_compressed_with_gzip() {
         text.parse::<Value>().unwrap(),
         facility.get_snapshot().await
     );
+}
+
+#[actix_web::test]
+async fn response_is_uncompressed_unless_gzip_is_accepted() {
+    let (_app, user) = spawn_user().await;
+
+    for accepted_encodings in ["", "br", "identity", "gzip;q=0"] {
+        let request = user.build_request(Method::GET, "/me");
+        let response =
+            TestResponse::receive(request.header("accept-encoding", accepted_encodings)).await;
+
+        assert_eq!(response.expect_status(200)["user"]["email"], user.email);
+    }
+}
+
+#[actix_web::test]
+async fn empty_response_has_no_encoding() {
+    let (_app, facility) = spawn_facility().await;
+    let path = build_path("/customers", &facility.customer);
+    let request = facility.owner.build_request(Method::DELETE, &path);
+
+    let response = TestResponse::receive(request.header("accept-encoding", "gzip")).await;
+
+    assert_eq!(response.status, 204);
+    assert!(!response.headers.contains_key("content-encoding"));
 }
 
 #[actix_web::test]
