@@ -12,8 +12,6 @@ import {
 import { getWeekdayName, WEEKDAYS_FROM_MONDAY } from '@/i18n/weekdays';
 import {
   addDays,
-  addMonths,
-  formatMonth,
   formatWeekdayDate,
   getDayOfMonth,
   getMonthEnd,
@@ -25,7 +23,7 @@ import {
 
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
-import { IconButton } from '../controls/IconButton';
+import { MonthStepper } from '../controls/MonthStepper';
 import { Touchable } from '../controls/Touchable';
 import { Row } from '../layout/Flex';
 import { Sheet, type SheetControlProps } from './Sheet';
@@ -75,23 +73,12 @@ function MonthGrid({ value, today, minDate, maxDate, onSelect }: MonthGridProps)
 
   return (
     <View>
-      <Row justify="space-between">
-        <IconButton
-          icon="chevron-back"
-          aria-label={t('previousMonth')}
-          disabled={minDate !== undefined && monthStart <= minDate}
-          onPress={() => setMonthStart(addMonths(monthStart, -1))}
-        />
-        <Text variant="bodyStrong" aria-live="polite">
-          {formatMonth(monthStart)}
-        </Text>
-        <IconButton
-          icon="chevron-forward"
-          aria-label={t('nextMonth')}
-          disabled={maxDate !== undefined && monthEnd >= maxDate}
-          onPress={() => setMonthStart(addMonths(monthStart, 1))}
-        />
-      </Row>
+      <MonthStepper
+        value={monthStart}
+        minDate={minDate}
+        maxDate={maxDate}
+        onChange={setMonthStart}
+      />
       <Row gap="none" aria-hidden style={styles.weekdays}>
         {WEEKDAYS_FROM_MONDAY.map((weekday) => (
           <Text key={weekday} variant="caption" align="center" style={styles.weekday}>

@@ -4,7 +4,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, hasErrorCode } from '@/api';
-import { Banner, Button, Column, Illustration, Screen, Text, useToast } from '@/components';
+import {
+  Banner,
+  Button,
+  Column,
+  Illustration,
+  Screen,
+  Text,
+  useErrorToast,
+  useToast,
+} from '@/components';
 import { useServices } from '@/services';
 import { useSession } from '@/session';
 
@@ -24,6 +33,7 @@ function VerifyCodeForm({ email }: { email: string }): ReactElement {
   const { requestCode, verifyCode } = useSession();
   const { SignInAccessory } = useServices();
   const showToast = useToast();
+  const showError = useErrorToast();
   const countdown = useCountdown(RESEND_DELAY_SECONDS);
   const [code, setCode] = useState('');
 
@@ -42,7 +52,7 @@ function VerifyCodeForm({ email }: { email: string }): ReactElement {
       setCode('');
       showToast({ message: t('code.resent') });
     },
-    onError: (error) => showToast({ tone: 'error', message: getErrorMessage(error) }),
+    onError: showError,
   });
 
   function changeCode(nextCode: string): void {

@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api';
 import type { ApiSchema } from '@/api/types';
 import {
   Banner,
@@ -16,6 +15,7 @@ import {
   Skeleton,
   Text,
   useConfirm,
+  useErrorToast,
   useToast,
 } from '@/components';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
@@ -38,6 +38,7 @@ export function ClosureDetailScreen(): ReactElement {
   const now = useNow();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const liftClosure = useLiftClosure();
 
   async function confirmLift(): Promise<void> {
@@ -51,7 +52,7 @@ export function ClosureDetailScreen(): ReactElement {
       return;
     liftClosure.mutate(id, {
       onSuccess: () => showToast({ message: t('detail.lifted') }),
-      onError: (liftError) => showToast({ tone: 'error', message: getErrorMessage(liftError) }),
+      onError: showError,
     });
   }
 

@@ -16,6 +16,7 @@ import {
   Screen,
   useConfirm,
   useDiscardGuard,
+  useErrorToast,
   useToast,
 } from '@/components';
 import { listActiveCourts } from '@/features/calendar/activeCourts';
@@ -38,6 +39,7 @@ export function NewClosureScreen(): ReactElement {
   const now = useNow();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const createClosure = useCreateClosure();
   const [id] = useState(createId);
   const activeCourts = listActiveCourts(courts);
@@ -93,7 +95,7 @@ export function NewClosureScreen(): ReactElement {
       allowExit();
       router.replace(`/closures/${id}`);
     } catch (error) {
-      showToast({ tone: 'error', message: getErrorMessage(error) });
+      showError(error);
     }
   }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { applyFieldErrors, getErrorMessage } from '@/api';
+import { applyFieldErrors } from '@/api';
 import type { Court } from '@/api/types';
 import {
   Button,
@@ -12,6 +12,7 @@ import {
   Screen,
   SwitchRow,
   useDiscardGuard,
+  useErrorToast,
   useGoBack,
   useToast,
 } from '@/components';
@@ -42,6 +43,7 @@ export function CourtEditor({
 }: CourtEditorProps): ReactElement {
   const { t } = useTranslation('courts');
   const showToast = useToast();
+  const showError = useErrorToast();
   const goBack = useGoBack();
   const otherCourts = useCourts().filter(({ id }) => id !== courtId);
   const form = useForm({
@@ -66,8 +68,7 @@ export function CourtEditor({
       allowExit();
       goBack();
     } catch (error) {
-      if (!applyFieldErrors(error, form.setError, ['name', 'sports']))
-        showToast({ tone: 'error', message: getErrorMessage(error) });
+      if (!applyFieldErrors(error, form.setError, ['name', 'sports'])) showError(error);
     }
   }
 

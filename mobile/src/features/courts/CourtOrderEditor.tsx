@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, useApi } from '@/api';
+import { useApi } from '@/api';
 import type { Court } from '@/api/types';
 import {
   Button,
@@ -13,6 +13,7 @@ import {
   Text,
   useConfirmDiscard,
   useDiscardGuard,
+  useErrorToast,
   useToast,
 } from '@/components';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
@@ -27,6 +28,7 @@ export function CourtOrderEditor({ courts, onClose }: CourtOrderEditorProps): Re
   const { t } = useTranslation('courts');
   const api = useApi();
   const showToast = useToast();
+  const showError = useErrorToast();
   const [orderedCourts, setOrderedCourts] = useState(courts);
   const isReordered = orderedCourts.some((court, index) => court.id !== courts[index]?.id);
   useDiscardGuard(isReordered);
@@ -54,7 +56,7 @@ export function CourtOrderEditor({ courts, onClose }: CourtOrderEditorProps): Re
       showToast({ message: t('order.saved') });
       onClose();
     } catch (error) {
-      showToast({ tone: 'error', message: getErrorMessage(error) });
+      showError(error);
     }
   }
 

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { applyFieldErrors, createId, getErrorMessage, useApi, useCreateResource } from '@/api';
-import { Banner, Button, HeroCard, Screen, Text, useToast } from '@/components';
+import { applyFieldErrors, createId, useApi, useCreateResource } from '@/api';
+import { Banner, Button, HeroCard, Screen, Text, useErrorToast, useToast } from '@/components';
 import { AccountMenu } from '@/features/auth/AccountMenu';
 import { UserNameField } from '@/features/settings/UserNameField';
 import { useSession } from '@/session';
@@ -18,6 +18,7 @@ export function SetupScreen(): ReactElement {
   const api = useApi();
   const { me, reloadMe } = useSession();
   const showToast = useToast();
+  const showError = useErrorToast();
   const [facilityId] = useState(createId);
   const createResource = useCreateResource();
   const form = useForm({
@@ -39,7 +40,7 @@ export function SetupScreen(): ReactElement {
         router.push('/courts/new');
       } catch (error) {
         applyFieldErrors(error, form.setError, ['name', 'city', 'openingHours']);
-        showToast({ tone: 'error', message: getErrorMessage(error) });
+        showError(error);
       }
     },
     () => showToast({ tone: 'error', message: t('reviewFields') }),
@@ -52,7 +53,7 @@ export function SetupScreen(): ReactElement {
       if (invitations.length > 0) await reloadMe();
       else showToast({ tone: 'error', message: t('setup.noInvitation') });
     } catch (error) {
-      showToast({ tone: 'error', message: getErrorMessage(error) });
+      showError(error);
     }
   }
 

@@ -4,7 +4,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { getErrorMessage, useApi } from '@/api';
+import { useApi } from '@/api';
 import {
   Button,
   Card,
@@ -15,6 +15,7 @@ import {
   Text,
   TextField,
   useConfirm,
+  useErrorToast,
   useToast,
 } from '@/components';
 import { useSession } from '@/session';
@@ -100,10 +101,10 @@ interface DeletionScreenProps {
 
 function DeletionScreen({ audience, onDelete, children }: DeletionScreenProps): ReactElement {
   const { t } = useTranslation('privacy');
-  const showToast = useToast();
+  const showError = useErrorToast();
   const deletion = useMutation({
     mutationFn: onDelete,
-    onError: (error) => showToast({ tone: 'error', message: getErrorMessage(error) }),
+    onError: showError,
   });
 
   return (

@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, useApi } from '@/api';
-import { Button, EmptyState, Screen, useToast } from '@/components';
+import { useApi } from '@/api';
+import { Button, EmptyState, Screen, useErrorToast, useToast } from '@/components';
 import { useSession } from '@/session';
 import { formatDate, toLocalDate } from '@/utils/time';
 
@@ -15,13 +15,14 @@ export function DeletionPendingScreen(): ReactElement | null {
   const api = useApi();
   const { me, reloadMe, signOut } = useSession();
   const showToast = useToast();
+  const showError = useErrorToast();
   const cancellation = useMutation({
     mutationFn: async () => {
       await api.delete('/me/deletion');
       await reloadMe();
     },
     onSuccess: () => showToast({ message: t('pending.cancelled') }),
-    onError: (error) => showToast({ tone: 'error', message: getErrorMessage(error) }),
+    onError: showError,
   });
 
   if (!me?.deletionRequest) return null;

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
-import { getErrorMessage, useRequestId } from '@/api';
+import { useRequestId } from '@/api';
 import type { ApiSchema } from '@/api/types';
 import {
   Banner,
@@ -18,6 +18,7 @@ import {
   ListRow,
   Screen,
   useDiscardGuard,
+  useErrorToast,
   useGoBack,
   useToast,
 } from '@/components';
@@ -57,6 +58,7 @@ function RepriceForm({ series }: { series: ApiSchema<'BookingSeries'> }): ReactE
   const today = useToday();
   const goBack = useGoBack();
   const showToast = useToast();
+  const showError = useErrorToast();
   const getRequestId = useRequestId();
   const reprice = useRepriceSeries();
   const tablePriceCents = getTablePriceCents(config, series);
@@ -81,7 +83,7 @@ function RepriceForm({ series }: { series: ApiSchema<'BookingSeries'> }): ReactE
           allowExit();
           goBack();
         },
-        onError: (error) => showToast({ tone: 'error', message: getErrorMessage(error) }),
+        onError: showError,
       },
     );
   }

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api';
 import type { ApiSchema, Booking } from '@/api/types';
-import { ListGroup, ListRow, Section, useConfirm, useToast } from '@/components';
+import { ListGroup, ListRow, Section, useConfirm, useErrorToast } from '@/components';
 import { useSession } from '@/session';
 
 import { describeSeriesEnd } from './seriesText';
@@ -19,7 +18,7 @@ export function SeriesActions({ detail, nextBooking }: SeriesActionsProps): Reac
   const { t } = useTranslation('series');
   const { isOwner } = useSession();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const endSeries = useEndSeries();
   const seriesId = detail.series.id;
 
@@ -31,10 +30,7 @@ export function SeriesActions({ detail, nextBooking }: SeriesActionsProps): Reac
       destructive: true,
     });
     if (!isConfirmed) return;
-    endSeries.mutate(
-      { seriesId },
-      { onError: (error) => showToast({ tone: 'error', message: getErrorMessage(error) }) },
-    );
+    endSeries.mutate({ seriesId }, { onError: showError });
   }
 
   return (

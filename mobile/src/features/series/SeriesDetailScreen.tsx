@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, isConnectionError } from '@/api';
 import type { ApiSchema } from '@/api/types';
-import { Button, Column, ErrorState, ListSkeleton, Screen, Skeleton } from '@/components';
+import {
+  Button,
+  Column,
+  ErrorState,
+  ListSkeleton,
+  MonthStepper,
+  Screen,
+  Skeleton,
+} from '@/components';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { useMessaging } from '@/features/messages/useMessaging';
 import { useStaleDataNotice } from '@/features/messages/useStaleDataNotice';
@@ -13,7 +21,6 @@ import { joinParagraphs } from '@/utils/messageText';
 import { formatMoney } from '@/utils/money';
 import { getMonthStart, isLocalDate, type LocalDate } from '@/utils/time';
 
-import { MonthStepper } from './MonthStepper';
 import { SeriesActions } from './SeriesActions';
 import { SeriesGames } from './SeriesGames';
 import { SeriesHeader } from './SeriesHeader';

@@ -10,6 +10,7 @@ import {
   Column,
   EmptyState,
   HeroCard,
+  MonthStepper,
   Row,
   Screen,
   SectionTitle,
@@ -22,7 +23,6 @@ import { QueryPlaceholder } from '@/features/connection/QueryPlaceholder';
 import { formatMoney } from '@/utils/money';
 import { getMonthStart } from '@/utils/time';
 
-import { MonthStepper } from './MonthStepper';
 import { SeriesCard } from './SeriesCard';
 import { useSeriesList } from './seriesQueries';
 import { useMonthPayment } from './useMonthPayment';

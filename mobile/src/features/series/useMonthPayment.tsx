@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createId, getErrorMessage, hasErrorCode } from '@/api';
+import { createId, hasErrorCode } from '@/api';
 import type { ApiSchema, PaymentMethod } from '@/api/types';
-import { useDisclosure, useToast } from '@/components';
+import { useDisclosure, useErrorToast, useToast } from '@/components';
 import { PaymentMethodSheet } from '@/features/payments/PaymentMethodSheet';
 import { formatMoney } from '@/utils/money';
 import type { LocalDate } from '@/utils/time';
@@ -23,6 +23,7 @@ interface MonthPayment {
 export function useMonthPayment(month: LocalDate): MonthPayment {
   const { t } = useTranslation('series');
   const showToast = useToast();
+  const showError = useErrorToast();
   const payMonth = usePayMonth();
   const disclosure = useDisclosure();
   const [balance, setBalance] = useState<MonthBalance>();
@@ -45,7 +46,7 @@ export function useMonthPayment(month: LocalDate): MonthPayment {
       showToast({ message: t('monthReceived', { amount: formatMoney(balanceCents) }) });
     } catch (error) {
       if (!hasErrorCode(error, 'price_changed')) {
-        showToast({ tone: 'error', message: getErrorMessage(error) });
+        showError(error);
       } else if (error.problem?.priceCents === 0) {
         showToast({ message: t('monthAlreadyReceived') });
       } else {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, useApi } from '@/api';
+import { useApi } from '@/api';
 import {
   Avatar,
   Badge,
@@ -14,6 +14,7 @@ import {
   Screen,
   Section,
   useDiscardGuard,
+  useErrorToast,
   useGoBack,
   useToast,
 } from '@/components';
@@ -28,6 +29,7 @@ export function ProfileScreen(): ReactElement {
   const api = useApi();
   const { me, isOwner, reloadMe } = useSession();
   const showToast = useToast();
+  const showError = useErrorToast();
   const goBack = useGoBack();
   const { name = '', email = '' } = me?.user ?? {};
   const form = useForm({
@@ -44,7 +46,7 @@ export function ProfileScreen(): ReactElement {
       allowExit();
       goBack();
     } catch (error) {
-      showToast({ tone: 'error', message: getErrorMessage(error) });
+      showError(error);
     }
   });
 

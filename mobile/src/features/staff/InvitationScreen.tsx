@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, hasErrorCode, useApi } from '@/api';
-import { Button, EmptyState, Screen, useConfirm, useToast } from '@/components';
+import { hasErrorCode, useApi } from '@/api';
+import { Button, EmptyState, Screen, useConfirm, useErrorToast, useToast } from '@/components';
 import { AccountMenu } from '@/features/auth/AccountMenu';
 import { UserNameField } from '@/features/settings/UserNameField';
 import { userNameFormSchema } from '@/features/settings/userNameSchema';
@@ -32,6 +32,7 @@ function InvitationForm({ id, facilityName, userName }: InvitationFormProps): Re
   const { reloadMe } = useSession();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const form = useForm({
     resolver: valibotResolver(userNameFormSchema),
     defaultValues: { userName },
@@ -49,10 +50,6 @@ function InvitationForm({ id, facilityName, userName }: InvitationFormProps): Re
     },
     onError: showError,
   });
-
-  function showError(error: unknown): void {
-    showToast({ tone: 'error', message: getErrorMessage(error) });
-  }
 
   const accept = form.handleSubmit(async (values) => {
     await api

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, useApi } from '@/api';
+import { useApi } from '@/api';
 import type { ApiSchema } from '@/api/types';
 import {
   Avatar,
   Icon,
   IconTile,
   ListRow,
+  type Option,
   OptionSheet,
   useConfirm,
   useDisclosure,
+  useErrorToast,
   useToast,
-  type Option,
 } from '@/components';
 import { useWrite } from '@/sync';
 
@@ -24,6 +25,7 @@ export function StaffMemberRow({ member }: { member: ApiSchema<'StaffMember'> })
   const api = useApi();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const menu = useDisclosure();
   const path = { id: member.id };
   const resend = useWrite({ mutationFn: () => api.post('/staff/invites/{id}/resend', { path }) });
@@ -51,7 +53,7 @@ export function StaffMemberRow({ member }: { member: ApiSchema<'StaffMember'> })
 
   function runAction(action: StaffAction): void {
     const result = action === 'resend' ? resendInvitation() : removeAccess(action);
-    result.catch((error: unknown) => showToast({ tone: 'error', message: getErrorMessage(error) }));
+    result.catch(showError);
   }
 
   const subtitle = isInvited
