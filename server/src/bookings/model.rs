@@ -1,5 +1,5 @@
-use chrono::{DateTime, NaiveDate, Utc};
-use serde::{Deserialize, Serialize};
+use chrono::{DateTime, NaiveDate, SecondsFormat, Utc};
+use serde::{Deserialize, Serialize, Serializer};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -63,7 +63,9 @@ pub struct Booking {
     #[schema(required)]
     pub series_id: Option<Uuid>,
     pub sport: String,
+    #[serde(serialize_with = "serialize_instant")]
     pub starts_at: DateTime<Utc>,
+    #[serde(serialize_with = "serialize_instant")]
     pub ends_at: DateTime<Utc>,
     /// The date on which the opening hours around the booking began.
     pub business_date: NaiveDate,
@@ -85,8 +87,18 @@ pub struct Booking {
     pub note: String,
     #[schema(required)]
     pub created_by: Option<Uuid>,
+    #[serde(serialize_with = "serialize_instant")]
     pub updated_at: DateTime<Utc>,
     pub version: i32,
+}
+
+/// Writes the same text as chrono's `Serialize`, which passes it on one character at a time and so
+/// makes a list of bookings take half as long again.
+fn serialize_instant<S: Serializer>(
+    instant: &DateTime<Utc>,
+    serializer: S,
+) -> Result<S::Ok, S::Error> {
+    serializer.serialize_str(&instant.to_rfc3339_opts(SecondsFormat::AutoSi, true))
 }
 
 impl Booking {
