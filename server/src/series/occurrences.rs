@@ -76,15 +76,18 @@ pub async fn find_conflicting_indexes(
         .iter()
         .map(|occurrence| occurrence.slot.ends_at)
         .collect();
+    // The limit makes each occurrence probe the index. With EXISTS, the planner takes the court for
+    // an average one and compares its whole history with every occurrence.
     Ok(sqlx::query_scalar!(
         r#"SELECT index AS "index!"
            FROM unnest($3::integer[], $4::timestamptz[], $5::timestamptz[])
                AS occurrence (index, starts_at, ends_at)
-           WHERE EXISTS (
+           CROSS JOIN LATERAL (
                SELECT FROM court_allocations
                WHERE facility_id = $1 AND court_id = $2 AND period && tstzrange(starts_at, ends_at)
                    AND (booking_id IS NULL OR booking_id <> ALL($6))
-           )"#,
+               LIMIT 1
+           ) AS conflict"#,
         transaction.facility_id,
         court_id,
         &indexes,
