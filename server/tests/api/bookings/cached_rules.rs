@@ -19,6 +19,11 @@ async fn spawn_facility_with_cached_rules() -> (TestApp, TestFacility) {
     (app, arena)
 }
 
+async fn set_price_without_revision(app: &TestApp, cents: i64) {
+    let update = sqlx::query("UPDATE price_rules SET price_per_hour_cents = $1").bind(cents);
+    update.execute(&app.state.pool).await.unwrap();
+}
+
 /// Posts a booking whose statement begins before `write` commits, and runs after it.
 async fn post_booking_behind(
     app: &TestApp,
@@ -35,6 +40,16 @@ async fn post_booking_behind(
         lock.rollback().await.unwrap();
     };
     tokio::join!(write, booking, unlock).1
+}
+
+#[actix_web::test]
+async fn rules_are_not_read_again_at_the_same_revision() {
+    let (app, arena) = spawn_facility_with_cached_rules().await;
+    set_price_without_revision(&app, 15_000).await;
+
+    let booking = arena.create_booking("19:00", "20:00", json!({})).await;
+
+    assert_eq!(booking["priceCents"], 10_000);
 }
 
 #[actix_web::test]
@@ -117,8 +132,7 @@ async fn price_changed_while_the_booking_waits_applies() {
 #[actix_web::test]
 async fn price_from_a_restored_database_applies() {
     let (app, arena) = spawn_facility_with_cached_rules().await;
-    let restore = sqlx::query("UPDATE price_rules SET price_per_hour_cents = 15000");
-    restore.execute(&app.state.pool).await.unwrap();
+    set_price_without_revision(&app, 15_000).await;
     reset_sync_epochs(&app.state.settings.database)
         .await
         .unwrap();
